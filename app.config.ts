@@ -1,0 +1,96 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BACKGROUND_COLOR = '#0F131C';
+const ACCENT_COLOR = '#0066FF';
+const APPLICATION_ID = 'fr.auvolant.app';
+
+const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
+/** Builds the config for a project whose path to the repository root is `rootDirectory`. */
+export function createAppConfig(rootDirectory: string): ExpoConfig {
+  const imageDirectory = `${rootDirectory}/assets/images`;
+
+  return {
+    name: 'Auvolant',
+    slug: 'auvolant',
+    scheme: 'auvolant',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'dark',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: `${imageDirectory}/icon.png`,
+    locales: {
+      en: `${rootDirectory}/src/locales/en/permissions.json`,
+      fr: `${rootDirectory}/src/locales/fr/permissions.json`,
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: `${imageDirectory}/adaptive-icon.png`,
+        backgroundColor: ACCENT_COLOR,
+      },
+      // Libraries declare these for features that the app does not use.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${imageDirectory}/splash-icon.png`,
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Auvolant uses your location to sort shops by distance. It never leaves your phone.',
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission:
+            'Auvolant uses the photo you choose to illustrate your shop or an item.',
+          cameraPermission: 'Auvolant uses the camera to photograph your shop or an item.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-audio',
+        {
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${imageDirectory}/notification-icon.png`, color: ACCENT_COLOR },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
+    ],
+    extra: {
+      apiUrl: process.env.API_URL,
+      hasAndroidMapsApiKey: Boolean(androidMapsApiKey),
+    },
+  };
+}
+
+export default createAppConfig('.');
