@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing, type Tone, tones } from '@/constants';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** A text button at the end. */
+  action?: LabelledAction;
+  /** Makes the whole banner a button with a chevron. Use it or `action`, not both. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+  onPress,
+  style,
+}: BannerProps): ReactElement {
+  return (
+    <Card tone={tone} onPress={onPress} aria-live="polite" style={[styles.banner, style]}>
+      <Icon
+        name={icon}
+        size={sizes.iconLarge}
+        color={tone === 'neutral' ? 'gold' : tones[tone].text}
+      />
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        {message ? (
+          <Text variant="caption" color="muted">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} variant="ghost" size="small" style={styles.action} />}
+      {onPress && <Icon name="chevron-right" size={sizes.iconLarge} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    borderRadius: radii.banner,
+  },
+  text: { flex: 1 },
+  action: { maxWidth: '40%', paddingHorizontal: spacing.sm, marginRight: -spacing.sm },
+});

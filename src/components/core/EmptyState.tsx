@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IllustrationName, spacing, type Tone } from '@/constants';
+
+import type { LabelledAction } from './Banner';
+import { Button } from './Button';
+import { RingedIllustration } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: LabelledAction;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  tone,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <RingedIllustration name={illustration} tone={tone} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="secondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  text: { gap: spacing.sm },
+  action: { paddingHorizontal: spacing.xl },
+});

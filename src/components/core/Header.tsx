@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+/** The large header of a tab. */
+export function Header({ title, subtitle, trailing }: HeaderProps): ReactElement {
+  return (
+    <View style={[styles.header, styles.wrapping]}>
+      <View style={styles.largeTitles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+/** A screen opened from a link or a notification has no history, so it returns to the start. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface DetailHeaderProps extends Partial<HeaderProps> {
+  onBack?: () => void;
+}
+
+export function DetailHeader({
+  title,
+  subtitle,
+  trailing,
+  onBack = navigateBack,
+}: DetailHeaderProps): ReactElement {
+  const { t } = useTranslation('core');
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />
+      <View style={styles.detailTitles}>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  largeTitles: { flexGrow: 1, flexShrink: 1 },
+  detailTitles: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants';
+
+import { useRefreshControl } from './useRefreshControl';
+
+export type ListRef = LegendListRef;
+
+type DataListProps<Item> = Extract<LegendListProps<Item>, { data: readonly Item[] }>;
+
+type ListProps<Item> = Omit<DataListProps<Item>, 'onRefresh' | 'refreshing' | 'children'> & {
+  ref?: Ref<ListRef>;
+  /** Space between rows. */
+  gap?: number;
+  onRefresh?: () => Promise<unknown>;
+};
+
+/**
+ * A virtualised list with the screen's margins and pull to refresh, for `<Screen scroll={false}>`.
+ * A row renders again only when its item or `extraData` changes.
+ */
+export function List<Item>({
+  gap = spacing.md,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}: ListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <LegendList
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      style={styles.list}
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        { gap, paddingBottom: spacing.xl + insets.bottom },
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { flexGrow: 1, paddingLeft: spacing.screen, paddingRight: spacing.screen },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/constants';
+
+import { Text } from './Text';
+
+const SIZES = {
+  small: {
+    height: 32,
+    bandWidth: 14,
+    text: 'price',
+    country: 'smallStrong',
+    borderRadius: spacing.xs,
+  },
+  large: { height: 66, bandWidth: 24, text: 'display', country: 'price', borderRadius: radii.sm },
+} as const;
+
+interface NumberPlateProps {
+  plate: string;
+  size?: keyof typeof SIZES;
+}
+
+export function NumberPlate({ plate, size = 'small' }: NumberPlateProps): ReactElement {
+  const { t } = useTranslation('core');
+  const { height, bandWidth, text, country, borderRadius } = SIZES[size];
+  return (
+    <View accessible role="img" aria-label={t('numberPlate', { plate })} style={styles.container}>
+      <View style={[styles.plate, { height, borderRadius }]}>
+        <View style={[styles.band, { width: bandWidth }]}>
+          <Text variant={country} color="onAction" allowFontScaling={false}>
+            F
+          </Text>
+        </View>
+        <Text
+          variant={text}
+          color="onBright"
+          tabular={false}
+          allowFontScaling={false}
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          style={[styles.number, { marginHorizontal: bandWidth / 2 }]}
+        >
+          {plate}
+        </Text>
+        <View style={[styles.band, { width: bandWidth }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', maxWidth: '100%' },
+  plate: { flexDirection: 'row', flexShrink: 1, overflow: 'hidden', backgroundColor: colors.plate },
+  band: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xxs,
+    backgroundColor: colors.plateBand,
+  },
+  number: { flexShrink: 1, alignSelf: 'center' },
+});

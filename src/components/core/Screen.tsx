@@ -1,0 +1,104 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, colors, sizes, spacing } from '@/constants';
+
+import { useRefreshControl } from './useRefreshControl';
+
+/** Leaves room for the error message under the focused field. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** A `Footer`; stays above the safe area and the keyboard. */
+  footer?: ReactNode;
+  /** With `false` the content gets no margins and fills the screen, as a `List` or a map needs. */
+  scroll?: boolean;
+  /** `true` for the cobalt glow, or a #RRGGBB colour. */
+  glow?: boolean | string;
+  /** Uses the full width of a tablet. */
+  wide?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  scroll = true,
+  glow = false,
+  wide = false,
+  onRefresh,
+  contentStyle,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const glowColor = glow === true ? colors.action : glow;
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      {glowColor ? (
+        <LinearGradient
+          colors={[applyOpacity(glowColor, 0.34), applyOpacity(glowColor, 0)]}
+          style={styles.glow}
+        />
+      ) : null}
+      <View style={[styles.column, !wide && styles.readableWidth]}>
+        {header}
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+        )}
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  glow: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: sizes.glowHeight,
+    pointerEvents: 'none',
+  },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  readableWidth: { maxWidth: sizes.contentMaxWidth },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+  },
+  fixedContent: { flex: 1 },
+});

@@ -1,0 +1,144 @@
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+
+import { colors, durations, opacities, radii, sizes, spacing } from '@/constants';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+const CLOSE_ANIMATION = { duration: durations.fast };
+
+/** iOS cannot present a modal while another is being dismissed, so a sheet waits for this time. */
+let earliestOpenTime = 0;
+
+interface SheetProps {
+  visible: boolean;
+  /** The user asked to close: the sheet stays open until `visible` is false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Mounted only while the sheet is open, so its state starts afresh each time. */
+  children?: ReactNode;
+  /** Buttons that stay under the scrolling content. */
+  footer?: ReactNode;
+}
+
+const SheetContent = memo(
+  function SheetContent({ onClose, title, subtitle, children, footer }: SheetProps): ReactElement {
+    const { t } = useTranslation('core');
+    return (
+      <>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </>
+    );
+  },
+  // Keeps the last content on screen while the sheet slides out.
+  (_previousProps, nextProps) => !nextProps.visible,
+);
+
+/** To show a sheet over an open one, render it among that sheet's children. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { visible, onClose } = props;
+  const sheetRef = useRef<ActionSheetRef>(null);
+  // ActionSheet's swipe handler keeps the callbacks of its first render.
+  const onCloseRef = useRef(onClose);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  }, [onClose]);
+
+  useEffect(() => {
+    if (!visible) return undefined;
+    const showSheet = (): void => sheetRef.current?.show();
+    const hideSheet = (): void => {
+      if (!sheetRef.current?.isOpen()) return;
+      earliestOpenTime = Date.now() + durations.normal;
+      sheetRef.current.hide();
+    };
+    const delay = Math.min(earliestOpenTime - Date.now(), durations.normal);
+    const timer = delay > 0 ? setTimeout(showSheet, delay) : undefined;
+    if (timer === undefined) showSheet();
+    return () => {
+      clearTimeout(timer);
+      hideSheet();
+    };
+  }, [visible]);
+
+  function handleCloseRequest(): boolean {
+    onCloseRef.current();
+    return false;
+  }
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      onRequestClose={handleCloseRequest}
+      closeAnimationConfig={CLOSE_ANIMATION}
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={opacities.backdrop}
+      backdropProps={{ accessible: false, focusable: false }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={<ToastHost />}
+    >
+      <SheetContent {...props} />
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: sizes.contentMaxWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.raised,
+  },
+  indicator: {
+    width: sizes.iconTile,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    backgroundColor: colors.borderStrong,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});

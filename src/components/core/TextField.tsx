@@ -1,0 +1,154 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, MAX_FONT_SCALE, opacities, radii, sizes, spacing, typography } from '@/constants';
+
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  icon?: IconName;
+  error?: string;
+  hint?: string;
+  /** A unit as text, or a control. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** With `secureTextEntry` it also has a button that reveals the text. */
+export function TextField({
+  label,
+  hideLabel = false,
+  icon,
+  error,
+  hint,
+  trailing,
+  style,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation('core');
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          inputProps.editable === false && styles.readOnly,
+        ]}
+      >
+        {icon && (
+          <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
+            <Icon name={icon} color={isFocused ? 'gold' : 'muted'} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.gold}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            variant="ghost"
+            color="muted"
+            icon={isRevealed ? 'visibility-off' : 'visibility'}
+            label={isRevealed ? t('hidePassword') : t('showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {typeof trailing === 'string' ? (
+          <Text color="muted" style={styles.unit}>
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: sizes.border,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.gold },
+  invalid: { borderColor: colors.danger },
+  readOnly: { opacity: opacities.pressed, borderColor: colors.border },
+  icon: { paddingLeft: spacing.md },
+  multilineIcon: { alignSelf: 'flex-start', paddingTop: spacing.md },
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: spacing.md,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    // The border of the box is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: sizes.inputMultiline, textAlignVertical: 'top' },
+  unit: { paddingRight: spacing.md },
+});

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './illustrations';
+export * from './layout';
+export * from './motion';
+export * from './typography';

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { isKnownTrade } from '@/lib/trades';
+import { isKnownVehicleColour } from '@/lib/vehicleColours';
+
+interface Labels {
+  getTradeLabel: (category: string) => string;
+  getColourLabel: (colour: string) => string;
+}
+
+/** Translates known trades and vehicle colours; any other value is shown as it was typed. */
+export function useLabels(): Labels {
+  const { t } = useTranslation('core');
+  return {
+    getTradeLabel: (category) => (isKnownTrade(category) ? t(`trades.${category}`) : category),
+    getColourLabel: (colour) => (isKnownVehicleColour(colour) ? t(`colours.${colour}`) : colour),
+  };
+}
