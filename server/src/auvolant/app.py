@@ -1,0 +1,67 @@
+"""Assembles the application from settings and adapters that an entry point hands in."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from auvolant.accounts.router import router as accounts_router
+from auvolant.auth.router import router as auth_router
+from auvolant.catalogue.router import router as catalogue_router
+from auvolant.config import Settings
+from auvolant.context import Adapters, ServerContext, create_context
+from auvolant.error_handlers import register_error_handlers
+from auvolant.errors import ErrorResponse
+from auvolant.images.router import router as images_router
+from auvolant.jobs import create_scheduler
+from auvolant.shops.router import router as shops_router
+from auvolant.system.router import router as system_router
+
+# Upload routes set a larger limit of their own.
+MAX_BODY_BYTES = 256 * 1024
+
+ROUTERS = [
+    shops_router,
+    catalogue_router,
+    auth_router,
+    accounts_router,
+    images_router,
+    system_router,
+]
+
+
+@asynccontextmanager
+async def _run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    context: ServerContext = app.state.context
+    tasks = [asyncio.create_task(context.event_broker.listen_forever())]
+    scheduler = create_scheduler(context)
+    scheduler.start()
+    yield
+    scheduler.shutdown(wait=False)
+    for task in tasks:
+        task.cancel()
+    await asyncio.gather(*tasks, return_exceptions=True)
+    await context.database.close_connections()
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = FastAPI(
+        title="Auvolant API",
+        version=version("auvolant"),
+        lifespan=_run_background_work,
+        generate_unique_id_function=lambda route: route.name,
+        # The documentation pages load scripts from a third-party host.
+        docs=None,
+        max_body_size=MAX_BODY_BYTES,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request is refused."},
+            "5XX": {"model": ErrorResponse, "description": "The server failed."},
+        },
+    )
+    app.state.context = create_context(settings, adapters)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,68 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from auvolant.auth.passwords import hash_password, verify_password
+from auvolant.auth.schemas import AuthResponse, SignInRequest, SignUpRequest
+from auvolant.auth.sessions import Caller, issue_token, revoke_session
+from auvolant.context import ServerContext
+from auvolant.errors import UnauthorizedError
+from auvolant.users.models import Language, Role, User
+from auvolant.users.service import add_user, find_user_by_email, get_user_response
+
+
+class InvalidCredentialsError(UnauthorizedError):
+    code = "invalid_credentials"
+
+
+async def build_auth_response(
+    session: AsyncSession, context: ServerContext, user: User
+) -> AuthResponse:
+    """Issue a token for `user`. Does not commit."""
+    token = issue_token(session, user.id, context.settings, context.get_current_time())
+    return AuthResponse(token=token, user=await get_user_response(session, user.id))
+
+
+async def sign_up_customer(
+    session: AsyncSession, context: ServerContext, request: SignUpRequest, language: Language
+) -> AuthResponse:
+    user = User(
+        role=Role.CUSTOMER,
+        last_name=request.last_name,
+        first_name=request.first_name,
+        phone=request.phone,
+        email=request.email,
+        password_hash=await hash_password(request.password, context.settings.password_hash_rounds),
+        language=language,
+        created_at=context.get_current_time(),
+    )
+    await add_user(session, user)
+    response = await build_auth_response(session, context, user)
+    await session.commit()
+    return response
+
+
+async def sign_in_user(
+    session: AsyncSession, context: ServerContext, request: SignInRequest
+) -> AuthResponse:
+    invalid_credentials_error = InvalidCredentialsError("The email or the password is incorrect")
+    user = await find_user_by_email(session, request.email)
+    # Return the connection to the pool while bcrypt runs.
+    await session.commit()
+    if user is None or user.password_hash is None:
+        # Take as long as a real check, so that timing does not reveal whether the account exists.
+        await hash_password(request.password, context.settings.password_hash_rounds)
+        raise invalid_credentials_error
+    verified_hash = user.password_hash
+    if not await verify_password(request.password, verified_hash):
+        raise invalid_credentials_error
+    # A password change or an erasure during the check must not leave a valid token behind.
+    await session.refresh(user, with_for_update={"read": True})
+    if user.password_hash != verified_hash:
+        raise invalid_credentials_error
+    response = await build_auth_response(session, context, user)
+    await session.commit()
+    return response
+
+
+async def sign_out_caller(session: AsyncSession, caller: Caller) -> None:
+    await revoke_session(session, caller.session_id)
+    await session.commit()

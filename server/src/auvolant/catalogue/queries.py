@@ -1,0 +1,53 @@
+"""Reads a shop's catalogue, from a per-worker cache that `Shop.catalogue_version` keys."""
+
+from uuid import UUID
+
+from cachetools import LRUCache
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from auvolant.auth.sessions import Caller
+from auvolant.catalogue.models import Category, Item
+from auvolant.catalogue.schemas import CatalogueResponse, CategoryResponse, ItemResponse
+from auvolant.http_caching import EncodedBody, encode_body
+from auvolant.shops.access import ShopNotFoundError, require_visible_shop
+from auvolant.shops.models import Shop
+
+CACHE_SIZE_BYTES = 48 * 1024 * 1024
+
+_SHOP_QUERY = select(Shop.status, Shop.catalogue_version).where(Shop.id == bindparam("shop_id"))
+
+_catalogue_cache: LRUCache[tuple[UUID, int], EncodedBody] = LRUCache(
+    CACHE_SIZE_BYTES, getsizeof=lambda body: len(body.content) + len(body.gzip_content)
+)
+
+
+async def load_catalogue(session: AsyncSession, shop_id: UUID) -> CatalogueResponse:
+    # One statement, so that categories and items come from one snapshot.
+    rows = await session.execute(
+        select(Category, *Item.__table__.columns)
+        .outerjoin(Item, (Item.category_id == Category.id) & Item.deleted_at.is_(None))
+        .where(Category.shop_id == shop_id)
+        .order_by(Category.sort, Category.name, Item.sort, Item.name)
+    )
+    categories: dict[UUID, CategoryResponse] = {}
+    for row in rows:
+        if row.Category.id not in categories:
+            categories[row.Category.id] = CategoryResponse.model_validate(row.Category)
+        if row.id is not None:
+            categories[row.Category.id].items.append(ItemResponse.model_validate(row))
+    return CatalogueResponse(categories=list(categories.values()))
+
+
+async def get_catalogue_body(session: AsyncSession, caller: Caller, shop_id: UUID) -> EncodedBody:
+    shop = (await session.execute(_SHOP_QUERY, {"shop_id": shop_id})).first()
+    if shop is None:
+        raise ShopNotFoundError(shop_id)
+    require_visible_shop(caller, shop_id, shop.status)
+    # The version is read first, so a cached body is never older than its key.
+    cache_key = (shop_id, shop.catalogue_version)
+    body = _catalogue_cache.get(cache_key)
+    if body is None:
+        catalogue = await load_catalogue(session, shop_id)
+        body = _catalogue_cache[cache_key] = encode_body(catalogue.model_dump_json().encode())
+    return body

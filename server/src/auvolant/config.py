@@ -1,0 +1,51 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Literal, TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that the maintenance commands need."""
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    """The settings that `create_app` needs."""
+
+    jwt_secret: SecretStr = Field(min_length=32)
+    database_pool_size: int = Field(default=8, ge=1)
+    password_hash_rounds: int = Field(default=12, ge=4, le=16)
+
+
+class SmtpSettings(BaseSettings):
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: float = Field(default=10, gt=0)
+    email_from: str
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    """Adds the settings from which `main` builds the real adapters."""
+
+    # Both name a factory as "module:function".
+    payment_gateway: str | None = None
+    push_sender: str | None = None
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit with one line that names each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = "; ".join(
+            f"{str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors()
+        )
+        raise SystemExit(f"Invalid settings. {problems}") from None

@@ -1,0 +1,43 @@
+"""The periodic jobs. Each is safe to run in every worker at once."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from auvolant.auth.sessions import delete_expired_sessions
+from auvolant.context import ServerContext
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    function: Callable[[ServerContext], Awaitable[None]]
+    interval_seconds: int
+
+
+# Jobs that queue notifications come before the jobs that send them.
+PERIODIC_JOBS = [
+    PeriodicJob(delete_expired_sessions, interval_seconds=3600),
+]
+
+
+def create_scheduler(context: ServerContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    for job in PERIODIC_JOBS:
+        scheduler.add_job(
+            job.function,
+            "interval",
+            args=[context],
+            seconds=job.interval_seconds,
+            # Run at start-up too, for the work that fell due while the server was down.
+            next_run_time=datetime.now(UTC),
+        )
+    return scheduler
+
+
+async def run_jobs_once(context: ServerContext) -> None:
+    for job in PERIODIC_JOBS:
+        await job.function(context)

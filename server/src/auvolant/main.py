@@ -1,0 +1,26 @@
+"""The production entry point, and the only module that builds the real adapters."""
+
+from pkgutil import resolve_name
+
+from fastapi import FastAPI
+
+from auvolant.adapters.clock import SystemClock
+from auvolant.adapters.email_sender import SmtpEmailSender
+from auvolant.app import create_app
+from auvolant.config import ProductionSettings, load_settings
+from auvolant.context import Adapters
+from auvolant.database import Database
+from auvolant.notifications.stream_push_sender import StreamPushSender
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
+    create_push_sender = (
+        resolve_name(settings.push_sender) if settings.push_sender else StreamPushSender
+    )
+    adapters = Adapters(
+        clock=SystemClock(),
+        email_sender=SmtpEmailSender(settings),
+        push_sender=create_push_sender(Database(settings.database_url)),
+    )
+    return create_app(settings, adapters)

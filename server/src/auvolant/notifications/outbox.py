@@ -1,0 +1,89 @@
+"""Writes notification rows inside the caller's transaction. `delivery` sends them afterwards."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import bindparam, insert, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from auvolant.notifications.models import Notification, NotificationKind
+from auvolant.users.models import User
+
+EMAIL_FALLBACK_DELAY = timedelta(seconds=30)
+
+
+class ReceiptLine(BaseModel):
+    name: str
+    quantity: int
+    amount_cents: int
+
+
+class NotificationParameters(BaseModel):
+    """The values that the texts of `NotificationKind` mention. Each kind uses a subset."""
+
+    shop_name: str
+    order_number: str | None = None
+    customer_first_name: str | None = None
+    total_cents: int | None = None
+    # The refusal reason as staff wrote it, or the termination reason's code.
+    reason: str | None = None
+    plate: str | None = None
+    parking_note: str | None = None
+    wait_minutes: int | None = None
+    # For the confirmation email of `accepted`.
+    has_missing_items: bool = False
+    is_paid_by_card: bool = False
+    shop_address: str | None = None
+    receipt_lines: list[ReceiptLine] = []
+
+
+@dataclass(frozen=True)
+class NotificationDraft:
+    kind: NotificationKind
+    # A user's identifier, or a shop's to notify each member of its staff.
+    audience_id: UUID
+    parameters: NotificationParameters
+    order_id: UUID | None = None
+    order_status: str | None = None
+
+
+_DRAFT_COLUMNS = [
+    Notification.kind,
+    Notification.order_id,
+    Notification.order_status,
+    Notification.parameters,
+    Notification.created_at,
+    Notification.push_due_at,
+    Notification.email_due_at,
+]
+_INSERT_STATEMENT = insert(Notification).from_select(
+    [Notification.user_id, *_DRAFT_COLUMNS],
+    select(User.id, *(bindparam(column.key, type_=column.type) for column in _DRAFT_COLUMNS)).where(
+        or_(User.id == bindparam("audience_id"), User.shop_id == bindparam("audience_id")),
+        User.deleted_at.is_(None),
+    ),
+)
+
+
+async def queue_notification(
+    session: AsyncSession, draft: NotificationDraft, current_time: datetime
+) -> None:
+    """Insert one row per recipient without committing."""
+    # The `accepted` email is the order's confirmation, not a fallback, so it does not wait.
+    email_delay = timedelta() if draft.kind == NotificationKind.ACCEPTED else EMAIL_FALLBACK_DELAY
+    connection = await session.connection()
+    await connection.execute(
+        _INSERT_STATEMENT,
+        {
+            "audience_id": draft.audience_id,
+            "kind": draft.kind,
+            "order_id": draft.order_id,
+            "order_status": draft.order_status,
+            "parameters": draft.parameters.model_dump(exclude_defaults=True),
+            "created_at": current_time,
+            "push_due_at": current_time,
+            "email_due_at": current_time + email_delay,
+        },
+    )

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from auvolant.errors import ConflictError, FieldError
+from auvolant.users.models import User
+from auvolant.users.schemas import UserResponse, VehicleResponse
+from auvolant.users.vehicles import list_vehicles
+
+
+class EmailTakenError(ConflictError):
+    code = "email_taken"
+
+    def __init__(self) -> None:
+        message = "An account with this email already exists"
+        super().__init__(
+            message, fields=[FieldError(field="email", code=self.code, message=message)]
+        )
+
+
+async def add_user(session: AsyncSession, user: User) -> None:
+    """Insert `user` without committing. The unique index decides between concurrent sign-ups."""
+    session.add(user)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError from error
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == email))
+
+
+async def get_user_response(session: AsyncSession, user_id: UUID) -> UserResponse:
+    response = UserResponse.model_validate(await session.get_one(User, user_id))
+    vehicles = await list_vehicles(session, user_id)
+    response.vehicles = [VehicleResponse.model_validate(vehicle) for vehicle in vehicles]
+    response.vehicle = response.vehicles[0] if vehicles else None
+    return response
