@@ -5,13 +5,10 @@ import type { ExpoConfig } from 'expo/config';
 
 import { createAppConfig } from '../app.config';
 
-const appConfig = createAppConfig('..');
-
 const devConfig: ExpoConfig = {
-  ...appConfig,
+  ...createAppConfig('..'),
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
-  extra: { ...appConfig.extra, apiPort: process.env.PORT ?? '8000' },
 };
 
 export default devConfig;

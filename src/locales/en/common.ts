@@ -1,0 +1,31 @@
+export const common = {
+  tabs: {
+    shops: 'Shops',
+    orders: 'My Orders',
+    profile: 'Profile',
+    board: 'Orders',
+    catalogue: 'Catalogue',
+    sales: 'Sales',
+    settings: 'Settings',
+    partners: 'Partners',
+    overview: 'Overview',
+    lookup: 'Lookup',
+    account: 'Account',
+  },
+  age: {
+    justNow: 'just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: '{{count}} day ago',
+    days_other: '{{count}} days ago',
+  },
+  notFound: {
+    title: 'This page doesn’t exist',
+    message: 'The link may be incomplete or out of date.',
+    action: 'Back to home',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be displayed. Your orders are safe.',
+  },
+};

@@ -1,0 +1,65 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+
+import { apiClient } from '@/apis/client';
+import { synchroniseServerClock } from '@/lib/serverClock';
+import { useLanguageStore } from '@/store/language';
+import { useSessionStore } from '@/store/session';
+
+import { handleRequest, resetMockApi, unexpectedRequests } from './mockApi';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Query results arrive on a timer, outside the test's own act() calls.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A cache's garbage collection timer would keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(Number(timer)),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(Number(timer)),
+});
+
+apiClient.defaults.adapter = handleRequest;
+
+let consoleMessages: string[] = [];
+
+function recordConsoleMessage(...values: unknown[]) {
+  consoleMessages.push(format(...values));
+}
+
+beforeEach(async () => {
+  consoleMessages = [];
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+  resetMockApi();
+  onlineManager.setOnline(true);
+  synchroniseServerClock(new Date().toISOString());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useLanguageStore.setState(useLanguageStore.getInitialState());
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  jest.useRealTimers();
+  expect({ consoleMessages, unexpectedRequests }).toEqual({
+    consoleMessages: [],
+    unexpectedRequests: [],
+  });
+});
