@@ -2,23 +2,14 @@ import type { AxiosError } from 'axios';
 
 import { CodedError, hasErrorCode } from '@/lib/errors';
 
-export interface FieldError {
-  /** The dotted path of the field in the request body, such as `lines.0.qty`. */
-  field: string;
-  code: string;
-  message: string;
-}
+import type { Schemas } from './types';
 
-interface ErrorBody {
-  code: string;
-  message: string;
-  fields?: FieldError[] | null;
-  details?: Record<string, unknown> | null;
-}
+type ErrorBody = Partial<Schemas['ErrorResponse']> & { code: string; message: string };
 
 /** A failed request. `status` is null when the server did not answer. */
 export class ApiError extends CodedError {
-  readonly fields: FieldError[];
+  /** `field` is a dotted path in the request body, such as `lines.0.qty`. */
+  readonly fields: Schemas['FieldError'][];
   readonly details: Record<string, unknown>;
 
   constructor(

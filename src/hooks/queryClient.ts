@@ -5,6 +5,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { isApiError } from '@/apis/errors';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { hasErrorCode } from '@/lib/errors';
+import { showToast } from '@/lib/toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -29,10 +30,7 @@ function isServerError(error: Error): boolean {
 }
 
 /** Creates the cache of one account. `userId` is undefined while nobody is signed in. */
-export function createQueryClient(
-  userId: string | undefined,
-  showError: (message: string) => void,
-): QueryClient {
+export function createQueryClient(userId: string | undefined): QueryClient {
   // One entry per query: Android cannot read an entry above 2 MB, which a few catalogues exceed.
   const { persisterFn } = experimental_createQueryPersister({
     storage: AsyncStorage,
@@ -60,7 +58,7 @@ export function createQueryClient(
       onError(error, _variables, _context, mutation) {
         const handledCodes = mutation.meta?.handledErrorCodes ?? [];
         if (handledCodes !== 'all' && !hasErrorCode(error, ...handledCodes)) {
-          showError(getErrorMessage(error));
+          showToast({ type: 'error', title: getErrorMessage(error) });
         }
       },
     }),

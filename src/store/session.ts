@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 import type { TokenStorage } from '@/adapters/types';
+import type { Schemas } from '@/apis/types';
 
-export type Role = 'customer' | 'merchant' | 'operator';
+export type Role = Schemas['Role'];
 
 /** What the app needs to open on the right screens with no network. */
 export interface Session {

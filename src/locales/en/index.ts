@@ -1,2 +1,3 @@
 export { common } from './common';
+export { core } from './core';
 export { errors } from './errors';

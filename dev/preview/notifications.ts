@@ -1,0 +1,34 @@
+import type { NotificationsAdapter, PermissionStatus } from '@/adapters/types';
+
+const pressListeners = new Set<(orderId: string) => void>();
+const shownNotifications: Notification[] = [];
+
+function getPermissionStatus(permission: NotificationPermission): PermissionStatus {
+  return permission === 'default' ? 'undetermined' : permission;
+}
+
+/** Uses the browser's notifications. */
+export const notifications: NotificationsAdapter = {
+  configure: () => Promise.resolve(),
+  getPermission: async () => getPermissionStatus(Notification.permission),
+  requestPermission: async () => getPermissionStatus(await Notification.requestPermission()),
+  getPushToken: async () => null,
+
+  async showNotification({ id, orderId, title, body }) {
+    const notification = new Notification(title, { body, tag: id });
+    notification.onclick = () => {
+      window.focus();
+      pressListeners.forEach((listener) => listener(orderId));
+    };
+    shownNotifications.push(notification);
+  },
+
+  async dismissAllNotifications() {
+    shownNotifications.splice(0).forEach((notification) => notification.close());
+  },
+
+  subscribeToPresses(listener) {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  },
+};

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import type { TabDefinition } from '@/components/app/TabBar';
+import { TabsLayout } from '@/components/app/TabsLayout';
+
+const TABS: TabDefinition[] = [
+  { routeName: 'board', labelKey: 'board', icon: 'inventory' },
+  { routeName: 'catalogue', labelKey: 'catalogue', icon: 'sell' },
+  { routeName: 'sales', labelKey: 'sales', icon: 'bar-chart' },
+  { routeName: 'settings', labelKey: 'settings', icon: 'settings' },
+];
+
+export default function MerchantTabsLayout(): ReactElement {
+  return <TabsLayout tabs={TABS} />;
+}
