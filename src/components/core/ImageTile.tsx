@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { getApiUrl } from '@/apis/client';
 import {
   applyOpacity,
   durations,
@@ -23,6 +24,7 @@ export function getIllustrationTint(name: IllustrationName): string {
 
 interface ImageTileProps {
   illustration: IllustrationName;
+  /** A path on the server. */
   photoUrl?: string | null;
   size?: number;
   style?: StyleProp<ViewStyle>;
@@ -48,7 +50,7 @@ export function ImageTile({
       {photoUrl ? (
         <Image
           accessibilityLabel=""
-          source={{ uri: photoUrl }}
+          source={{ uri: getApiUrl(photoUrl) }}
           recyclingKey={photoUrl}
           transition={durations.fast}
           style={StyleSheet.absoluteFill}

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatters } from '@/hooks/useFormatters';
+
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
@@ -13,15 +16,20 @@ interface OfflineBannerProps {
 
 export function OfflineBanner({ updatedAt, onRetry, style }: OfflineBannerProps): ReactElement {
   const { t } = useTranslation('core');
+  const { formatDate, formatShortDate, formatTime } = useFormatters();
+  const currentTime = useCurrentTime(60_000);
+
+  function describeUpdate(time: number): string {
+    return formatDate(time) === formatDate(currentTime)
+      ? t('lastUpdatedAt', { time: formatTime(time) })
+      : t('lastUpdatedOn', { date: formatShortDate(time) });
+  }
+
   return (
     <Banner
       icon="cloud-off"
       title={t('offline')}
-      message={
-        updatedAt
-          ? t('lastUpdatedAt', { time: new Date(updatedAt).toLocaleTimeString() })
-          : undefined
-      }
+      message={updatedAt ? describeUpdate(updatedAt) : undefined}
       action={{ label: t('retry'), onPress: onRetry }}
       style={style}
     />
