@@ -11,6 +11,7 @@ from auvolant.context import Adapters
 from auvolant.database import Database
 from auvolant.notifications.stream_push_sender import StreamPushSender
 from auvolant.schemas import ApiModel
+from tests.fakes.payment_gateway import FakePaymentGateway
 
 
 @dataclass
@@ -68,11 +69,13 @@ class StandIns(Adapters):
     clock: AdjustableClock
     email_sender: RecordingEmailSender
     push_sender: RecordingPushSender
+    payment_gateway: FakePaymentGateway
 
 
 def create_stand_ins(database: Database, base_clock: Clock) -> StandIns:
     return StandIns(
         clock=AdjustableClock(base_clock),
         email_sender=RecordingEmailSender(),
+        payment_gateway=FakePaymentGateway(database.engine),
         push_sender=RecordingPushSender(StreamPushSender(database)),
     )

@@ -19,6 +19,7 @@ from auvolant.migrations.runner import upgrade_database
 from auvolant.users.models import Role
 from dev.settings import DevSettings
 from dev.stand_ins import create_stand_ins
+from tests.fakes.payment_gateway import LEDGER_SCHEMA
 from tests.support.databases import create_temporary_database
 from tests.support.factories import Factory
 from tests.support.servers import run_server
@@ -62,6 +63,7 @@ async def database(shared_database):
         # DELETE is faster than TRUNCATE on tables of a few rows.
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(text(f'DELETE FROM "{table.name}"'))
+        await connection.execute(text(f"DROP SCHEMA IF EXISTS {LEDGER_SCHEMA} CASCADE"))
     return shared_database
 
 
@@ -73,6 +75,11 @@ def stand_ins(database):
 @pytest.fixture
 def clock(stand_ins):
     return stand_ins.clock
+
+
+@pytest.fixture
+def gateway(stand_ins):
+    return stand_ins.payment_gateway
 
 
 @pytest.fixture

@@ -16,6 +16,8 @@ from auvolant.error_handlers import register_error_handlers
 from auvolant.errors import ErrorResponse
 from auvolant.images.router import router as images_router
 from auvolant.jobs import create_scheduler
+from auvolant.orders.router import router as orders_router
+from auvolant.payments.router import router as payments_router
 from auvolant.shops.router import router as shops_router
 from auvolant.system.router import router as system_router
 
@@ -23,11 +25,13 @@ from auvolant.system.router import router as system_router
 MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS = [
+    orders_router,
     shops_router,
     catalogue_router,
     auth_router,
     accounts_router,
     images_router,
+    payments_router,
     system_router,
 ]
 

@@ -20,6 +20,8 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     database_pool_size: int = Field(default=8, ge=1)
     password_hash_rounds: int = Field(default=12, ge=4, le=16)
+    payment_timeout_seconds: float = Field(default=5, gt=0, le=5)
+    max_open_orders_per_customer: int = Field(default=10, ge=1)
 
 
 class SmtpSettings(BaseSettings):

@@ -5,6 +5,7 @@ from datetime import datetime
 
 from auvolant.adapters.clock import Clock
 from auvolant.adapters.email_sender import EmailSender
+from auvolant.adapters.payment_gateway import PaymentGateway
 from auvolant.adapters.push_sender import PushSender
 from auvolant.config import Settings
 from auvolant.database import Database
@@ -16,6 +17,8 @@ class Adapters:
     clock: Clock
     email_sender: EmailSender
     push_sender: PushSender
+    # None when no card processor is configured.
+    payment_gateway: PaymentGateway | None
 
 
 @dataclass(frozen=True)

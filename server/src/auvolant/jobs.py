@@ -8,6 +8,12 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from auvolant.auth.sessions import delete_expired_sessions
 from auvolant.context import ServerContext
+from auvolant.orders.jobs import (
+    expire_overdue_orders,
+    finish_payment_intents,
+    remind_staff_of_arrivals,
+)
+from auvolant.payments.attempts import release_abandoned_attempts
 
 
 @dataclass(frozen=True)
@@ -18,6 +24,10 @@ class PeriodicJob:
 
 # Jobs that queue notifications come before the jobs that send them.
 PERIODIC_JOBS = [
+    PeriodicJob(expire_overdue_orders, interval_seconds=2),
+    PeriodicJob(finish_payment_intents, interval_seconds=2),
+    PeriodicJob(release_abandoned_attempts, interval_seconds=5),
+    PeriodicJob(remind_staff_of_arrivals, interval_seconds=5),
     PeriodicJob(delete_expired_sessions, interval_seconds=3600),
 ]
 

@@ -21,6 +21,9 @@ def create_production_app() -> FastAPI:
     adapters = Adapters(
         clock=SystemClock(),
         email_sender=SmtpEmailSender(settings),
+        payment_gateway=resolve_name(settings.payment_gateway)()
+        if settings.payment_gateway
+        else None,
         push_sender=create_push_sender(Database(settings.database_url)),
     )
     return create_app(settings, adapters)

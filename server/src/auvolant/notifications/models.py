@@ -36,7 +36,7 @@ class Notification(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    order_id: Mapped[UUID | None] = mapped_column(index=True)
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
     # The order's status when the row was written. Retries stop once the status differs.
     order_status: Mapped[str | None]
     kind: Mapped[NotificationKind]

@@ -62,6 +62,8 @@ class Shop(Base):
     pause_reason: Mapped[PauseReason | None]
     preparation_minutes: Mapped[int] = mapped_column(default=DEFAULT_PREPARATION_MINUTES)
     max_open_orders: Mapped[int | None]
+    # Orders that expired since staff last answered one.
+    consecutive_expiry_count: Mapped[int] = mapped_column(default=0, server_default="0")
 
     # The stopping point. NULL coordinates mean the shop's door.
     pickup_instructions: Mapped[str | None]

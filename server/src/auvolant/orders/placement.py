@@ -1,0 +1,162 @@
+"""Creates an order once per idempotency key, and never leaves a card hold without one."""
+
+from collections import Counter
+from dataclasses import dataclass
+from uuid import uuid4
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
+
+from auvolant.auth.sessions import Caller
+from auvolant.context import ServerContext
+from auvolant.errors import ApiError, InvalidFieldError, UnauthorizedError
+from auvolant.orders.changes import record_event
+from auvolant.orders.errors import IdempotencyConflictError
+from auvolant.orders.expiry import ANSWER_TIMEOUT
+from auvolant.orders.models import Order, OrderEventKind, PaymentStatus
+from auvolant.orders.numbers import find_unused_order_number
+from auvolant.orders.placement_rules import check_car_payment, get_open_shop, price_lines
+from auvolant.orders.queries import get_order
+from auvolant.orders.schemas import PlaceOrderRequest
+from auvolant.orders.status import OrderStatus
+from auvolant.orders.vehicles import use_vehicle
+from auvolant.payments.attempts import (
+    abandon_attempt,
+    authorise_attempt,
+    consume_attempt,
+    start_attempt,
+)
+from auvolant.payments.gateway_calls import check_card_amount
+from auvolant.users.models import PaymentMethod, User
+
+_LOCK_CUSTOMER_QUERY = (
+    select(User)
+    .options(load_only(User.first_name, User.phone, User.last_payment_method))
+    .where(User.id == bindparam("customer_id"), User.deleted_at.is_(None))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+_ORDER_ID_BY_KEY_QUERY = select(Order.id).where(
+    Order.customer_id == bindparam("customer_id"),
+    Order.idempotency_key == bindparam("idempotency_key"),
+)
+
+
+@dataclass(frozen=True)
+class Placement:
+    caller: Caller
+    idempotency_key: str
+    request: PlaceOrderRequest
+
+
+async def place_order(context: ServerContext, session: AsyncSession, placement: Placement) -> Order:
+    if placement.request.payment_method is PaymentMethod.CARD_IN_APP:
+        return await _place_card_order(context, session, placement)
+    return await _create_order(context, session, placement, payment_ref=None)
+
+
+async def _place_card_order(
+    context: ServerContext, session: AsyncSession, placement: Placement
+) -> Order:
+    request = placement.request
+    customer = await _lock_customer(session, placement.caller)
+    if repeated_order := await _find_repeated_order(session, placement):
+        return repeated_order
+    # The rules run before the authorisation too, so that a refused cart puts no hold on the card.
+    check_car_payment(request)
+    await get_open_shop(context, session, customer, request)
+    await price_lines(session, request)
+    check_card_amount(context, request.expected_total_cents, field="paymentMethod")
+    if not request.payment_token:
+        message = "paymentToken is required with paymentMethod=card_in_app"
+        raise InvalidFieldError("paymentToken", "missing", message)
+
+    payment_ref = await start_attempt(context, session, request.expected_total_cents)
+    try:
+        await authorise_attempt(
+            context, payment_ref, request.expected_total_cents, request.payment_token
+        )
+        order = await _create_order(context, session, placement, payment_ref)
+    except ApiError:
+        await session.rollback()
+        await abandon_attempt(context, session, payment_ref)
+        # A concurrent request with the same key may have spent the token and created the order.
+        if repeated_order := await _find_repeated_order(session, placement):
+            return repeated_order
+        raise
+    if order.payment_ref != payment_ref:
+        await abandon_attempt(context, session, payment_ref)
+    return order
+
+
+async def _lock_customer(session: AsyncSession, caller: Caller) -> User:
+    """Serialize the customer's placements with each other and with the account's deletion."""
+    customer = await session.scalar(_LOCK_CUSTOMER_QUERY, {"customer_id": caller.user_id})
+    if customer is None:
+        raise UnauthorizedError(f"The account with id={caller.user_id} is deleted")
+    return customer
+
+
+async def _find_repeated_order(session: AsyncSession, placement: Placement) -> Order | None:
+    order_id = await session.scalar(
+        _ORDER_ID_BY_KEY_QUERY,
+        {"customer_id": placement.caller.user_id, "idempotency_key": placement.idempotency_key},
+    )
+    if order_id is None:
+        return None
+    order = await get_order(session, order_id, placement.caller)
+    stored_lines = Counter((line.item_id, line.qty, line.note) for line in order.lines)
+    requested_lines = Counter(
+        (line.item_id, line.qty, line.note or None) for line in placement.request.lines
+    )
+    if stored_lines != requested_lines:
+        raise IdempotencyConflictError(order)
+    return order
+
+
+async def _create_order(
+    context: ServerContext, session: AsyncSession, placement: Placement, payment_ref: str | None
+) -> Order:
+    request = placement.request
+    customer = await _lock_customer(session, placement.caller)
+    if repeated_order := await _find_repeated_order(session, placement):
+        return repeated_order
+    check_car_payment(request)
+    shop = await get_open_shop(context, session, customer, request)
+    lines = await price_lines(session, request)
+    if payment_ref:
+        await consume_attempt(session, payment_ref)
+
+    current_time = context.get_current_time()
+    order = Order(
+        id=uuid4(),
+        number=await find_unused_order_number(session),
+        idempotency_key=placement.idempotency_key,
+        customer_id=customer.id,
+        customer=customer,
+        shop_id=shop.id,
+        shop=shop,
+        lines=lines,
+        status=OrderStatus.SUBMITTED,
+        total_cents=request.expected_total_cents,
+        allow_missing_items=bool(request.allow_missing_items),
+        payment_method=request.payment_method,
+        payment_status=PaymentStatus.AUTHORISED if payment_ref else PaymentStatus.NONE,
+        payment_ref=payment_ref,
+        car_payment_method=request.car_payment_method,
+        tendered_cents=request.tendered_cents,
+        pickup_at=request.pickup_at,
+        submitted_at=current_time,
+        expires_at=current_time + ANSWER_TIMEOUT,
+    )
+    if request.vehicle:
+        order.vehicle_snapshot = await use_vehicle(
+            session, customer.id, request.vehicle, current_time
+        )
+    customer.last_payment_method = request.payment_method
+    session.add(order)
+    await session.flush()
+    await record_event(session, order, OrderEventKind.SUBMITTED, customer.id, current_time)
+    await session.commit()
+    return order
