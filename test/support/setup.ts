@@ -4,6 +4,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 
 import { apiClient } from '@/apis/client';
+import { setLiveStatus } from '@/hooks/useLiveStatus';
 import { synchroniseServerClock } from '@/lib/serverClock';
 import { useLanguageStore } from '@/store/language';
 import { useSessionStore } from '@/store/session';
@@ -49,6 +50,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   resetMockApi();
   onlineManager.setOnline(true);
+  setLiveStatus('connecting');
   synchroniseServerClock(new Date().toISOString());
   useSessionStore.setState(useSessionStore.getInitialState());
   useLanguageStore.setState(useLanguageStore.getInitialState());

@@ -19,6 +19,12 @@ export const common = {
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
+  notifications: {
+    channelName: 'Orders',
+    deniedTitle: 'Turn on notifications',
+    customerBenefit: 'Know the moment your order is accepted or ready.',
+    staffBenefit: 'Never miss an order or a customer waiting outside.',
+  },
   notFound: {
     title: 'This page doesn’t exist',
     message: 'The link may be incomplete or out of date.',

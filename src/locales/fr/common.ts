@@ -21,6 +21,12 @@ export const common: typeof english = {
     days_one: 'il y a {{count}} jour',
     days_other: 'il y a {{count}} jours',
   },
+  notifications: {
+    channelName: 'Commandes',
+    deniedTitle: 'Activez les notifications',
+    customerBenefit: 'Sachez aussitôt si votre commande est acceptée ou prête.',
+    staffBenefit: 'Ne manquez ni une commande ni un client garé devant.',
+  },
   notFound: {
     title: 'Cette page n’existe pas',
     message: 'Le lien est peut-être incomplet ou périmé.',
