@@ -18,6 +18,7 @@ from auvolant.images.router import router as images_router
 from auvolant.jobs import create_scheduler
 from auvolant.orders.router import router as orders_router
 from auvolant.payments.router import router as payments_router
+from auvolant.sales.router import router as sales_router
 from auvolant.shops.router import router as shops_router
 from auvolant.system.router import router as system_router
 
@@ -28,6 +29,7 @@ ROUTERS = [
     orders_router,
     shops_router,
     catalogue_router,
+    sales_router,
     auth_router,
     accounts_router,
     images_router,

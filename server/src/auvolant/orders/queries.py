@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, or_, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager, selectinload
 
@@ -113,9 +113,12 @@ async def lock_order(session: AsyncSession, order_id: UUID, caller: Caller | Non
 
 
 async def list_orders(
-    session: AsyncSession, caller: Caller, parameters: OrderListQuery
+    session: AsyncSession,
+    caller: Caller,
+    parameters: OrderListQuery,
+    *conditions: ColumnElement[bool],
 ) -> OrderListResponse:
-    query = ORDERS_QUERY.order_by(Order.submitted_at.desc(), Order.id.desc())
+    query = ORDERS_QUERY.where(*conditions).order_by(Order.submitted_at.desc(), Order.id.desc())
     if caller.role is Role.MERCHANT:
         query = query.where(Order.shop_id == caller.shop_id)
     else:

@@ -1,0 +1,1 @@
+"""A shop's sales figures, order history and spreadsheet export."""
