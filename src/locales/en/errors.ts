@@ -4,6 +4,7 @@ export const errors = {
     camera_permission_denied: 'Allow camera access in your phone’s settings to take a photo.',
     conflict: 'This has changed in the meantime. Refresh and try again.',
     forbidden: 'Your account is not allowed to do this.',
+    invalid_transition: 'This order has changed in the meantime.',
     no_connection: 'No connection',
     not_found: 'This is no longer available.',
     payload_too_large: 'This file is too large.',

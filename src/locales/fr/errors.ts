@@ -6,6 +6,7 @@ export const errors: typeof english = {
       'Autorisez l’appareil photo dans les réglages du téléphone pour prendre une photo.',
     conflict: 'Cet élément a changé entre-temps. Actualisez, puis réessayez.',
     forbidden: 'Votre compte ne permet pas cette action.',
+    invalid_transition: 'Cette commande a changé entre-temps.',
     no_connection: 'Pas de connexion',
     not_found: 'Cet élément n’est plus disponible.',
     payload_too_large: 'Ce fichier est trop volumineux.',
