@@ -1,0 +1,48 @@
+/** Exports the release bundles, and fails if one holds dev code or exceeds the size budget. */
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = 'dist';
+const MAX_ANDROID_BUNDLE_BYTES = 4_700_000;
+const DEV_SOURCE_PATTERN = /^\/(dev|test|e2e|scripts|server)\//;
+
+function exportBundles(): void {
+  const options = ['--platform=ios', '--platform=android', '--source-maps'];
+  execFileSync('npx', ['expo', 'export', ...options, `--output-dir=${OUTPUT_DIRECTORY}`], {
+    stdio: 'inherit',
+    env: { API_URL: 'https://api.example.com', ...process.env },
+  });
+}
+
+function getBundlePath(platform: string): string {
+  const metadata = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
+  return path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle);
+}
+
+function checkSources(platform: string): void {
+  const sourceMap = readFileSync(`${getBundlePath(platform)}.map`, 'utf8');
+  const sources: string[] = JSON.parse(sourceMap).sources;
+  // DEV_SOURCE_PATTERN relies on this form of path.
+  if (!sources.includes('/src/createApp.tsx')) {
+    throw new Error(`The ${platform} source map does not list /src/createApp.tsx`);
+  }
+  const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
+  if (devSources.length > 0) {
+    throw new Error(`The ${platform} bundle holds dev code: ${devSources.join(', ')}`);
+  }
+}
+
+function checkAndroidBundleSize(): void {
+  const { size } = statSync(getBundlePath('android'));
+  const summary = `Android Hermes bundle: ${size} bytes, limit ${MAX_ANDROID_BUNDLE_BYTES}`;
+  if (size > MAX_ANDROID_BUNDLE_BYTES) {
+    throw new Error(summary);
+  }
+  console.log(summary);
+}
+
+exportBundles();
+checkSources('ios');
+checkSources('android');
+checkAndroidBundleSize();
