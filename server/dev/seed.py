@@ -16,6 +16,7 @@ from auvolant.catalogue.models import Category, Item
 from auvolant.database import Database
 from auvolant.shops.models import Shop
 from auvolant.users.models import Language, Role, User, Vehicle
+from dev.seed_orders import add_past_orders
 from dev.settings import DevSettings
 
 DEV_DIRECTORY = Path(__file__).parent
@@ -116,5 +117,7 @@ async def seed_empty_database(settings: DevSettings) -> None:
         if not await session.scalar(select(exists(User))):
             shops = [await _add_shop(session, shop_values, current_time) for shop_values in town]
             await _add_accounts(session, settings, shops, current_time)
+            if shops:
+                await add_past_orders(session, shops, current_time)
             await session.commit()
     await database.close_connections()
