@@ -1,10 +1,17 @@
 """The `auvolant` command."""
 
+import asyncio
+from typing import Annotated
+
 import typer
 import uvicorn
+from pydantic import ValidationError
 
+from auvolant.accounts.operators import OperatorDetails, create_operator
 from auvolant.config import DatabaseSettings, ProductionSettings, load_settings
 from auvolant.migrations.runner import upgrade_database
+from auvolant.users.models import Language
+from auvolant.users.service import EmailTakenError
 
 GRACEFUL_SHUTDOWN_SECONDS = 15
 
@@ -17,6 +24,38 @@ def migrate_database() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
     upgrade_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database is up to date.")
+
+
+@app.command("create-operator")
+def create_operator_account(
+    email: Annotated[str, typer.Option(prompt=True)],
+    first_name: Annotated[str, typer.Option(prompt=True)],
+    last_name: Annotated[str, typer.Option(prompt=True)],
+    password: Annotated[
+        str,
+        typer.Option(
+            prompt=True, confirmation_prompt=True, hide_input=True, envvar="OPERATOR_PASSWORD"
+        ),
+    ],
+    language: Language = Language.FRENCH,
+) -> None:
+    """Create an operator in the database at DATABASE_URL. Asks for each value that is missing."""
+    database_url = load_settings(DatabaseSettings).database_url
+    try:
+        details = OperatorDetails(
+            email=email,
+            first_name=first_name,
+            last_name=last_name,
+            password=password,
+            language=language,
+        )
+        asyncio.run(create_operator(database_url, details))
+    except ValidationError as error:
+        problems = "; ".join(f"{entry['loc'][0]}: {entry['msg']}" for entry in error.errors())
+        raise SystemExit(f"Invalid operator. {problems}") from None
+    except EmailTakenError:
+        raise SystemExit(f"An account with email={email} already exists.") from None
+    typer.echo(f"Created the operator {details.email}.")
 
 
 @app.command("serve")

@@ -5,6 +5,8 @@ from typing import Literal, TypeVar
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
+DEFAULT_PASSWORD_HASH_ROUNDS = 12
+
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
@@ -19,7 +21,11 @@ class Settings(DatabaseSettings):
 
     jwt_secret: SecretStr = Field(min_length=32)
     database_pool_size: int = Field(default=8, ge=1)
-    password_hash_rounds: int = Field(default=12, ge=4, le=16)
+    password_hash_rounds: int = Field(default=DEFAULT_PASSWORD_HASH_ROUNDS, ge=4, le=16)
+    # Rate limits per 15 minutes: requests of one client address to one /auth route, then wrong
+    # passwords or reset emails of one client address for one account.
+    auth_requests_per_address: int = Field(default=100, ge=1)
+    auth_attempts_per_account: int = Field(default=10, ge=1)
     payment_timeout_seconds: float = Field(default=5, gt=0, le=5)
     max_open_orders_per_customer: int = Field(default=10, ge=1)
 

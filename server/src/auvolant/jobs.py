@@ -6,6 +6,8 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from auvolant.auth.password_reset import delete_expired_reset_codes
+from auvolant.auth.rate_limits import delete_expired_counters
 from auvolant.auth.sessions import delete_expired_sessions
 from auvolant.context import ServerContext
 from auvolant.orders.jobs import (
@@ -29,6 +31,8 @@ PERIODIC_JOBS = [
     PeriodicJob(release_abandoned_attempts, interval_seconds=5),
     PeriodicJob(remind_staff_of_arrivals, interval_seconds=5),
     PeriodicJob(delete_expired_sessions, interval_seconds=3600),
+    PeriodicJob(delete_expired_reset_codes, interval_seconds=3600),
+    PeriodicJob(delete_expired_counters, interval_seconds=900),
 ]
 
 

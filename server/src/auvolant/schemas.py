@@ -8,6 +8,8 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
 DEFAULT_PHONE_REGION = "FR"
+OVERSEAS_PHONE_REGIONS = ("RE", "GP", "MQ", "GF")
+_LOCAL_NUMBER_TYPES = (phonenumbers.PhoneNumberType.FIXED_LINE, phonenumbers.PhoneNumberType.MOBILE)
 
 
 def reject_nul_character(value: str) -> str:
@@ -16,11 +18,20 @@ def reject_nul_character(value: str) -> str:
     return value
 
 
+def _parse_phone(value: str) -> phonenumbers.PhoneNumber:
+    # Overseas departments dial ten digits like the mainland, but have country codes of their own.
+    for region in OVERSEAS_PHONE_REGIONS:
+        number = phonenumbers.parse(value, region)
+        if phonenumbers.number_type(number) in _LOCAL_NUMBER_TYPES:
+            return number
+    return phonenumbers.parse(value, DEFAULT_PHONE_REGION)
+
+
 def normalize_phone(value: str) -> str:
     """Return the E.164 form of `value`, read as a French number unless it has a country code."""
     invalid_phone_error = PydanticCustomError("invalid_phone", "Value is not a valid phone number")
     try:
-        number = phonenumbers.parse(value, DEFAULT_PHONE_REGION)
+        number = _parse_phone(value)
     except phonenumbers.NumberParseException as error:
         raise invalid_phone_error from error
     if not phonenumbers.is_valid_number(number):

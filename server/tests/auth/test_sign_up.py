@@ -34,7 +34,18 @@ async def test_sign_up_with_duplicate_email_creates_no_account(
 
 @pytest.mark.parametrize(
     ("phone", "expected_phone"),
-    [("+33 (0)1 99 00 12 34", "+33199001234"), ("+262 692 00 00 00", "+262692000000")],
+    [
+        ("+33 (0)1 99 00 12 34", "+33199001234"),
+        ("06 95 12 34 56", "+33695123456"),
+        ("09 76 01 23 45", "+33976012345"),
+        ("+262 692 00 00 00", "+262692000000"),
+        ("0692 00 00 00", "+262692000000"),
+        ("0269 60 12 34", "+262269601234"),
+        ("0690 00 12 34", "+590690001234"),
+        ("0596 30 12 34", "+596596301234"),
+        ("0694 20 12 34", "+594694201234"),
+        ("0032 470 12 34 56", "+32470123456"),
+    ],
 )
 async def test_sign_up_stores_phone_in_e164_form(anonymous_client, phone, expected_phone):
     response = await anonymous_client.post("/auth/signup", json=SIGN_UP_BODY | {"phone": phone})
@@ -49,7 +60,7 @@ async def test_sign_up_stores_phone_in_e164_form(anonymous_client, phone, expect
         ("lastName", "x" * 51, "string_too_long"),
         ("lastName", "Mar\x00tin", "invalid_character"),
         ("phone", "12", "invalid_phone"),
-        ("phone", "0692 00 00 00", "invalid_phone"),
+        ("phone", "+33 692 00 00 00", "invalid_phone"),
         ("email", "client@", "value_error"),
         ("password", "short1", "string_too_short"),
         ("password", "lettersonly", "weak_password"),
@@ -62,3 +73,17 @@ async def test_sign_up_names_invalid_field(anonymous_client, field, value, expec
     assert [(error["field"], error["code"]) for error in response.json()["fields"]] == [
         (field, expected_code)
     ]
+
+
+async def test_sign_up_takes_language_from_accept_language_header(anonymous_client):
+    response = await anonymous_client.post(
+        "/auth/signup", json=SIGN_UP_BODY, headers={"Accept-Language": "fr-FR"}
+    )
+
+    assert response.json()["user"]["language"] == "fr"
+
+
+async def test_sign_up_ignores_requested_role(anonymous_client):
+    response = await anonymous_client.post("/auth/signup", json=SIGN_UP_BODY | {"role": "operator"})
+
+    assert response.json()["user"]["role"] == "customer"

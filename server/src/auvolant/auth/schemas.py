@@ -23,6 +23,7 @@ NewPassword = Annotated[
     StringConstraints(strip_whitespace=False, min_length=8, max_length=MAX_PASSWORD_LENGTH),
     AfterValidator(_require_letter_and_digit),
 ]
+OneTimeCode = Annotated[str, StringConstraints(min_length=1, max_length=20)]
 
 
 class SignUpRequest(RequestModel):
@@ -36,6 +37,16 @@ class SignUpRequest(RequestModel):
 class SignInRequest(RequestModel):
     email: EmailAddress
     password: CurrentPassword
+
+
+class ForgotPasswordRequest(RequestModel):
+    email: EmailAddress
+
+
+class ResetPasswordRequest(RequestModel):
+    email: EmailAddress
+    code: OneTimeCode
+    password: NewPassword
 
 
 class AuthResponse(ApiModel):

@@ -1,6 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from auvolant.auth.passwords import hash_password, verify_password
+from auvolant.auth.passwords import hash_password, verify_password_within_limit
 from auvolant.auth.schemas import AuthResponse, SignInRequest, SignUpRequest
 from auvolant.auth.sessions import Caller, issue_token, revoke_session
 from auvolant.context import ServerContext
@@ -41,18 +41,18 @@ async def sign_up_customer(
 
 
 async def sign_in_user(
-    session: AsyncSession, context: ServerContext, request: SignInRequest
+    session: AsyncSession, context: ServerContext, request: SignInRequest, client_address: str
 ) -> AuthResponse:
     invalid_credentials_error = InvalidCredentialsError("The email or the password is incorrect")
     user = await find_user_by_email(session, request.email)
     # Return the connection to the pool while bcrypt runs.
     await session.commit()
-    if user is None or user.password_hash is None:
-        # Take as long as a real check, so that timing does not reveal whether the account exists.
-        await hash_password(request.password, context.settings.password_hash_rounds)
-        raise invalid_credentials_error
-    verified_hash = user.password_hash
-    if not await verify_password(request.password, verified_hash):
+    verified_hash = user.password_hash if user else None
+    # The key includes the address, so that a stranger's failures do not lock the owner out.
+    is_correct = await verify_password_within_limit(
+        context, request.password, verified_hash, f"sign-in:{client_address}:{request.email}"
+    )
+    if user is None or not is_correct:
         raise invalid_credentials_error
     # A password change or an erasure during the check must not leave a valid token behind.
     await session.refresh(user, with_for_update={"read": True})

@@ -9,6 +9,8 @@ from pydantic_core import PydanticCustomError
 from auvolant.schemas import ApiModel, RequestModel
 from auvolant.users.models import Language, PaymentMethod, Role
 
+MAX_VEHICLE_COUNT = 10
+
 _FRENCH_PLATE_PATTERN = re.compile(r"([A-Z]{2})[ -]*(\d{3})[ -]*([A-Z]{2})")
 _PLATE_PATTERN = re.compile(r"[A-Z0-9ÄÖÜ][A-Z0-9ÄÖÜ -]{0,11}")
 
@@ -54,4 +56,6 @@ class UserResponse(ApiModel):
     last_payment_method: PaymentMethod | None
     created_at: datetime
     vehicle: VehicleResponse | None = Field(default=None, description="The last vehicle used.")
-    vehicles: list[VehicleResponse] = Field(default=[], description="Last used first.")
+    vehicles: list[VehicleResponse] = Field(
+        default=[], max_length=MAX_VEHICLE_COUNT, description="Last used first."
+    )

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from auvolant.errors import ConflictError, FieldError
+from auvolant.errors import ConflictError, FieldError, UnauthorizedError
 from auvolant.users.models import User
 from auvolant.users.schemas import UserResponse, VehicleResponse
 from auvolant.users.vehicles import list_vehicles
@@ -31,6 +31,16 @@ async def add_user(session: AsyncSession, user: User) -> None:
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email))
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the user's row, so that no write puts personal data back after an erasure."""
+    user = await session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user.deleted_at is not None:
+        raise UnauthorizedError(f"user_id={user_id} is deleted")
+    return user
 
 
 async def get_user_response(session: AsyncSession, user_id: UUID) -> UserResponse:
