@@ -40,6 +40,7 @@ export function navigateBack(): void {
 }
 
 interface DetailHeaderProps extends Partial<HeaderProps> {
+  titleLineCount?: number;
   onBack?: () => void;
 }
 
@@ -47,6 +48,7 @@ export function DetailHeader({
   title,
   subtitle,
   trailing,
+  titleLineCount = 2,
   onBack = navigateBack,
 }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation('core');
@@ -55,7 +57,7 @@ export function DetailHeader({
       <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />
       <View style={styles.detailTitles}>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant="heading" numberOfLines={titleLineCount}>
             {title}
           </Text>
         ) : null}

@@ -1,5 +1,10 @@
-import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, Ref } from 'react';
+import {
+  LegendList,
+  type LegendListProps,
+  type LegendListRef,
+  type LegendListRenderItemProps,
+} from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +14,12 @@ import { useRefreshControl } from './useRefreshControl';
 
 export type ListRef = LegendListRef;
 
-type DataListProps<Item> = Extract<LegendListProps<Item>, { data: readonly Item[] }>;
-
-type ListProps<Item> = Omit<DataListProps<Item>, 'onRefresh' | 'refreshing' | 'children'> & {
+type ListProps<Item> = Omit<
+  LegendListProps<Item>,
+  'data' | 'renderItem' | 'children' | 'onRefresh' | 'refreshing'
+> & {
+  data: readonly Item[];
+  renderItem: (props: LegendListRenderItemProps<Item>) => ReactNode;
   ref?: Ref<ListRef>;
   /** Space between rows. */
   gap?: number;

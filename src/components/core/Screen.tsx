@@ -2,14 +2,29 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, colors, sizes, spacing } from '@/constants';
+import { applyOpacity, colors, durations, sizes, spacing } from '@/constants';
 
 import { useRefreshControl } from './useRefreshControl';
 
 /** Leaves room for the error message under the focused field. */
 const FOCUSED_FIELD_MARGIN = 48;
+
+function Glow({ color, isHidden }: { color: string; isHidden: boolean }): ReactElement {
+  const fade = useAnimatedStyle(() => ({
+    opacity: withTiming(isHidden ? 0 : 1, { duration: durations.normal }),
+  }));
+  return (
+    <Animated.View style={[styles.glow, fade]}>
+      <LinearGradient
+        colors={[applyOpacity(color, 0.34), applyOpacity(color, 0)]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
 
 interface ScreenProps {
   children: ReactNode;
@@ -21,6 +36,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** `true` for the cobalt glow, or a #RRGGBB colour. */
   glow?: boolean | string;
+  /** Fades the glow out. */
+  isGlowHidden?: boolean;
   /** Uses the full width of a tablet. */
   wide?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -33,6 +50,7 @@ export function Screen({
   footer,
   scroll = true,
   glow = false,
+  isGlowHidden = false,
   wide = false,
   onRefresh,
   contentStyle,
@@ -45,12 +63,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeArea]}>
-      {glowColor ? (
-        <LinearGradient
-          colors={[applyOpacity(glowColor, 0.34), applyOpacity(glowColor, 0)]}
-          style={styles.glow}
-        />
-      ) : null}
+      {glowColor ? <Glow color={glowColor} isHidden={isGlowHidden} /> : null}
       <View style={[styles.column, !wide && styles.readableWidth]}>
         {header}
         {scroll ? (
