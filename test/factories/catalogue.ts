@@ -7,6 +7,7 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
     categoryId: 'category-1',
     name: 'Pain de campagne',
     description: '',
+    sort: 0,
     priceCents: 450,
     available: true,
     soldOutUntil: null,

@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from auvolant.auth.password_reset import delete_expired_reset_codes
 from auvolant.auth.rate_limits import delete_expired_counters
 from auvolant.auth.sessions import delete_expired_sessions
+from auvolant.catalogue.sold_out import restore_sold_out_items
 from auvolant.context import ServerContext
 from auvolant.orders.jobs import (
     expire_overdue_orders,
@@ -30,6 +31,7 @@ PERIODIC_JOBS = [
     PeriodicJob(finish_payment_intents, interval_seconds=2),
     PeriodicJob(release_abandoned_attempts, interval_seconds=5),
     PeriodicJob(remind_staff_of_arrivals, interval_seconds=5),
+    PeriodicJob(restore_sold_out_items, interval_seconds=60),
     PeriodicJob(delete_expired_sessions, interval_seconds=3600),
     PeriodicJob(delete_expired_reset_codes, interval_seconds=3600),
     PeriodicJob(delete_expired_counters, interval_seconds=900),

@@ -1,9 +1,11 @@
 """Reads a shop's catalogue, from a per-worker cache that `Shop.catalogue_version` keys."""
 
+import asyncio
+from collections.abc import Iterable
 from uuid import UUID
 
 from cachetools import LRUCache
-from sqlalchemy import bindparam, select
+from sqlalchemy import RowMapping, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.auth.sessions import Caller
@@ -22,21 +24,37 @@ _catalogue_cache: LRUCache[tuple[UUID, int], EncodedBody] = LRUCache(
 )
 
 
+def _build_catalogue(rows: Iterable[RowMapping]) -> CatalogueResponse:
+    categories: dict[UUID, CategoryResponse] = {}
+    for row in rows:
+        category_id = row["group_id"]
+        if category_id not in categories:
+            categories[category_id] = CategoryResponse(
+                id=category_id, name=row["group_name"], sort=row["group_sort"]
+            )
+        if row["id"] is not None:
+            categories[category_id].items.append(ItemResponse.model_validate(dict(row)))
+    return CatalogueResponse(categories=list(categories.values()))
+
+
 async def load_catalogue(session: AsyncSession, shop_id: UUID) -> CatalogueResponse:
     # One statement, so that categories and items come from one snapshot.
-    rows = await session.execute(
-        select(Category, *Item.__table__.columns)
+    result = await session.execute(
+        select(
+            Category.id.label("group_id"),
+            Category.name.label("group_name"),
+            Category.sort.label("group_sort"),
+            *Item.__table__.columns,
+        )
         .outerjoin(Item, (Item.category_id == Category.id) & Item.deleted_at.is_(None))
         .where(Category.shop_id == shop_id)
         .order_by(Category.sort, Category.name, Item.sort, Item.name)
     )
-    categories: dict[UUID, CategoryResponse] = {}
-    for row in rows:
-        if row.Category.id not in categories:
-            categories[row.Category.id] = CategoryResponse.model_validate(row.Category)
-        if row.id is not None:
-            categories[row.Category.id].items.append(ItemResponse.model_validate(row))
-    return CatalogueResponse(categories=list(categories.values()))
+    return await asyncio.to_thread(_build_catalogue, result.mappings().all())
+
+
+def _encode_catalogue(catalogue: CatalogueResponse) -> EncodedBody:
+    return encode_body(catalogue.model_dump_json().encode())
 
 
 async def get_catalogue_body(session: AsyncSession, caller: Caller, shop_id: UUID) -> EncodedBody:
@@ -49,5 +67,5 @@ async def get_catalogue_body(session: AsyncSession, caller: Caller, shop_id: UUI
     body = _catalogue_cache.get(cache_key)
     if body is None:
         catalogue = await load_catalogue(session, shop_id)
-        body = _catalogue_cache[cache_key] = encode_body(catalogue.model_dump_json().encode())
+        body = _catalogue_cache[cache_key] = await asyncio.to_thread(_encode_catalogue, catalogue)
     return body

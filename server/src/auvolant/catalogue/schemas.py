@@ -15,6 +15,7 @@ class ItemResponse(ApiModel):
     name: str
     description: str
     price_cents: int
+    sort: int
     available: bool
     sold_out_until: datetime | None
     reference: str | None
@@ -30,10 +31,13 @@ class ItemResponse(ApiModel):
         return build_image_url(self.image_id)
 
 
-class CategoryResponse(ApiModel):
+class CategorySummaryResponse(ApiModel):
     id: UUID
     name: str
     sort: int
+
+
+class CategoryResponse(CategorySummaryResponse):
     items: list[ItemResponse] = Field(default=[])
 
 

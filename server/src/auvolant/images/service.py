@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from auvolant.errors import InvalidFieldError, NotFoundError
 from auvolant.images.models import Image
 
+MAX_IMAGE_UPLOAD_BYTES = 15 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 WEBP_QUALITY = 80

@@ -1,0 +1,1 @@
+"""`layout` finds the table, `rows` reads it, `plan` compares, `service` writes."""
