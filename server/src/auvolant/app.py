@@ -8,18 +8,21 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from auvolant.accounts.router import router as accounts_router
+from auvolant.admin.router import router as admin_router
 from auvolant.auth.router import router as auth_router
 from auvolant.catalogue.router import router as catalogue_router
 from auvolant.config import Settings
 from auvolant.context import Adapters, ServerContext, create_context
 from auvolant.error_handlers import register_error_handlers
 from auvolant.errors import ErrorResponse
+from auvolant.geocoding.router import router as geocoding_router
 from auvolant.images.router import router as images_router
 from auvolant.jobs import create_scheduler
 from auvolant.orders.router import router as orders_router
 from auvolant.payments.router import router as payments_router
 from auvolant.sales.router import router as sales_router
 from auvolant.shops.router import router as shops_router
+from auvolant.shops.update_router import router as shop_update_router
 from auvolant.system.router import router as system_router
 
 # Upload routes set a larger limit of their own.
@@ -32,6 +35,9 @@ ROUTERS = [
     sales_router,
     auth_router,
     accounts_router,
+    shop_update_router,
+    admin_router,
+    geocoding_router,
     images_router,
     payments_router,
     system_router,

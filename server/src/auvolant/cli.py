@@ -9,6 +9,7 @@ from pydantic import ValidationError
 
 from auvolant.accounts.operators import OperatorDetails, create_operator
 from auvolant.config import DatabaseSettings, ProductionSettings, load_settings
+from auvolant.geocoding.commands import import_address_files
 from auvolant.migrations.runner import upgrade_database
 from auvolant.users.models import Language
 from auvolant.users.service import EmailTakenError
@@ -17,6 +18,7 @@ GRACEFUL_SHUTDOWN_SECONDS = 15
 
 # Local variables in a traceback would print passwords and the database address.
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("import-addresses")(import_address_files)
 
 
 @app.command("migrate")

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -27,6 +28,14 @@ async def add_user(session: AsyncSession, user: User) -> None:
         await session.flush()
     except IntegrityError as error:
         raise EmailTakenError from error
+
+
+def erase_identity(user: User, current_time: datetime) -> None:
+    """Close the account and free its email. The row stays, because orders refer to it."""
+    user.first_name = user.last_name = ""
+    user.phone = user.email = user.password_hash = None
+    user.shop_id = user.last_payment_method = None
+    user.deleted_at = current_time
 
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
