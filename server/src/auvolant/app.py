@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from auvolant.accounts.router import router as accounts_router
+from auvolant.admin.operations_router import router as operations_router
 from auvolant.admin.router import router as admin_router
 from auvolant.auth.router import router as auth_router
 from auvolant.catalogue.router import router as catalogue_router
@@ -38,6 +39,7 @@ ROUTERS = [
     shop_update_router,
     admin_router,
     geocoding_router,
+    operations_router,
     images_router,
     payments_router,
     system_router,

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager, selectinload
 
@@ -22,6 +22,9 @@ from auvolant.users.models import Role, User
 
 MAX_BOARD_ORDER_COUNT = 500
 BOARD_SEEN_RESOLUTION = timedelta(minutes=1)
+
+# The time that customers wait outside. Orders with no handover give NULL, which the median skips.
+MEDIAN_WAIT = func.percentile_cont(0.5).within_group(Order.handed_over_at - Order.arrived_at)
 
 _ORDERS_WITHOUT_LINES_QUERY = (
     select(Order)

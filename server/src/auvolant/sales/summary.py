@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.catalogue.models import Item
 from auvolant.orders.models import Order, OrderLine, PaymentStatus
+from auvolant.orders.queries import MEDIAN_WAIT
 from auvolant.sales.periods import DateRange, SalesPeriod, build_range_condition, get_date_range
 from auvolant.sales.schemas import BestSeller, DailySales, SalesQuery, SalesResponse, SalesTotal
 from auvolant.shops.models import Shop
@@ -56,11 +57,7 @@ def _sum_subtotals(subtotals: Iterable[_Subtotal]) -> SalesTotal:
 async def _get_median_wait_seconds(
     session: AsyncSession, in_period: ColumnElement[bool]
 ) -> int | None:
-    median_wait: timedelta | None = await session.scalar(
-        select(
-            func.percentile_cont(0.5).within_group(Order.handed_over_at - Order.arrived_at)
-        ).where(in_period)
-    )
+    median_wait: timedelta | None = await session.scalar(select(MEDIAN_WAIT).where(in_period))
     return None if median_wait is None else round(median_wait.total_seconds())
 
 
