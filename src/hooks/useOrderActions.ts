@@ -17,9 +17,9 @@ import type { Schemas } from '@/apis/types';
 
 import { orderKeys, storeOrder } from './useOrders';
 
-type OrderMutation<Variables> = UseMutationResult<Order, Error, Variables>;
+export type OrderMutation<Variables> = UseMutationResult<Order, Error, Variables>;
 
-function useOrderMutation<Variables>(
+export function useOrderMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<Order>,
   meta?: MutationMeta,
 ): OrderMutation<Variables> {

@@ -10,6 +10,7 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  trailingIcon?: IconName;
   dot?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -18,6 +19,7 @@ export function Badge({
   label,
   tone = 'neutral',
   icon,
+  trailingIcon,
   dot = false,
   style,
 }: BadgeProps): ReactElement {
@@ -31,6 +33,7 @@ export function Badge({
         <Text variant="smallStrong" color={text} style={styles.label}>
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={sizes.iconSmall} color={text} />}
       </View>
     </View>
   );

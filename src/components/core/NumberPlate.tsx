@@ -14,6 +14,13 @@ const SIZES = {
     country: 'smallStrong',
     borderRadius: spacing.xs,
   },
+  medium: {
+    height: 54,
+    bandWidth: 12,
+    text: 'title',
+    country: 'smallStrong',
+    borderRadius: radii.sm,
+  },
   large: { height: 66, bandWidth: 24, text: 'display', country: 'price', borderRadius: radii.sm },
 } as const;
 

@@ -34,3 +34,4 @@ export { Text } from './Text';
 export { FieldError, TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useRefreshControl } from './useRefreshControl';
