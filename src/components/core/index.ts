@@ -19,6 +19,7 @@ export { List, type ListRef } from './List';
 export { NumberPlate } from './NumberPlate';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionCard } from './OptionCard';
+export { PhotoSheet } from './PhotoSheet';
 export { RingedInitial } from './RingedInitial';
 export { Row, RowGroup, SwitchRow } from './Row';
 export { Screen } from './Screen';

@@ -14,6 +14,9 @@ export const core = {
   decrease: 'Decrease {{name}}',
   increase: 'Increase {{name}}',
   numberPlate: 'Plate {{plate}}',
+  takePhoto: 'Take a photo',
+  choosePhoto: 'Choose from my photos',
+  removePhoto: 'Remove the photo',
   trades: {
     bakery: 'Bakery',
     pastry: 'Pastry shop',

@@ -16,6 +16,9 @@ export const core: typeof english = {
   decrease: 'Diminuer {{name}}',
   increase: 'Augmenter {{name}}',
   numberPlate: 'Plaque {{plate}}',
+  takePhoto: 'Prendre une photo',
+  choosePhoto: 'Choisir dans mes photos',
+  removePhoto: 'Retirer la photo',
   trades: {
     bakery: 'Boulangerie',
     pastry: 'Pâtisserie',
