@@ -1,6 +1,13 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { type Shop, type ShopChanges, updateShop } from '@/apis/shops';
+import type { PickedFile } from '@/adapters/types';
+import {
+  setShopPhoto,
+  type Shop,
+  type ShopChanges,
+  type ShopPhotoKind,
+  updateShop,
+} from '@/apis/shops';
 
 import { shopKeys } from './useShops';
 
@@ -27,5 +34,15 @@ export function useUpdateShop(
     mutationFn: (changes) => updateShop(shopId, changes),
     onSuccess: useCacheShop(),
     meta: { handledErrorCodes },
+  });
+}
+
+export function useSetShopPhoto(
+  shopId: string,
+  kind: ShopPhotoKind,
+): UseMutationResult<Shop, Error, PickedFile | null> {
+  return useMutation({
+    mutationFn: (file) => setShopPhoto(shopId, kind, file),
+    onSuccess: useCacheShop(),
   });
 }
