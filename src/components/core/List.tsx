@@ -5,7 +5,7 @@ import {
   type LegendListRenderItemProps,
 } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants';
@@ -26,6 +26,13 @@ type ListProps<Item> = Omit<
   onRefresh?: () => Promise<unknown>;
 };
 
+/** A result can be pressed while the keyboard of a search field is open. */
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" {...props} />
+  );
+}
+
 /**
  * A virtualised list with the screen's margins and pull to refresh, for `<Screen scroll={false}>`.
  * A row renders again only when its item or `extraData` changes.
@@ -42,8 +49,9 @@ export function List<Item>({
   return (
     <LegendList
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Anchoring the rows would push a banner that appears in the header out of view.
+      maintainVisibleContentPosition={false}
+      renderScrollComponent={renderScrollView}
       refreshControl={refreshControl}
       style={styles.list}
       contentContainerStyle={StyleSheet.flatten([
