@@ -35,6 +35,7 @@ def run_dev_server() -> None:
         host=settings.dev_host,
         port=settings.port,
         access_log=False,
+        date_header=False,
         timeout_graceful_shutdown=2,
     )
 

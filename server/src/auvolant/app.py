@@ -19,11 +19,15 @@ from auvolant.errors import ErrorResponse
 from auvolant.geocoding.router import router as geocoding_router
 from auvolant.images.router import router as images_router
 from auvolant.jobs import create_scheduler
+from auvolant.notifications.delivery import deliver_pushes_on_order_changes
+from auvolant.notifications.router import router as notifications_router
+from auvolant.notifications.stream_router import router as stream_router
 from auvolant.orders.router import router as orders_router
 from auvolant.payments.router import router as payments_router
 from auvolant.sales.router import router as sales_router
 from auvolant.shops.router import router as shops_router
 from auvolant.shops.update_router import router as shop_update_router
+from auvolant.system.request_monitoring import RequestMonitoringMiddleware
 from auvolant.system.router import router as system_router
 
 # Upload routes set a larger limit of their own.
@@ -40,6 +44,8 @@ ROUTERS = [
     admin_router,
     geocoding_router,
     operations_router,
+    notifications_router,
+    stream_router,
     images_router,
     payments_router,
     system_router,
@@ -49,7 +55,10 @@ ROUTERS = [
 @asynccontextmanager
 async def _run_background_work(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
-    tasks = [asyncio.create_task(context.event_broker.listen_forever())]
+    tasks = [
+        asyncio.create_task(context.event_broker.listen_forever()),
+        asyncio.create_task(deliver_pushes_on_order_changes(context)),
+    ]
     scheduler = create_scheduler(context)
     scheduler.start()
     yield
@@ -76,6 +85,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     app.state.context = create_context(settings, adapters)
     register_error_handlers(app)
+    app.add_middleware(RequestMonitoringMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -1,6 +1,8 @@
 """The `auvolant` command."""
 
 import asyncio
+import os
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -11,6 +13,7 @@ from auvolant.accounts.operators import OperatorDetails, create_operator
 from auvolant.config import DatabaseSettings, ProductionSettings, load_settings
 from auvolant.geocoding.commands import import_address_files
 from auvolant.migrations.runner import upgrade_database
+from auvolant.system.logs import configure_json_logs
 from auvolant.users.models import Language
 from auvolant.users.service import EmailTakenError
 
@@ -65,12 +68,17 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
     """Serve the HTTP API."""
     # Fail here, in one line, instead of once in each worker.
     load_settings(ProductionSettings)
-    uvicorn.run(
-        "auvolant.main:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        access_log=False,
-        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
-    )
+    configure_json_logs()
+    with TemporaryDirectory(prefix="auvolant-metrics-") as metrics_directory:
+        if workers > 1:
+            os.environ["PROMETHEUS_MULTIPROC_DIR"] = metrics_directory
+        uvicorn.run(
+            "auvolant.main:create_production_app",
+            factory=True,
+            host=host,
+            port=port,
+            workers=workers,
+            access_log=False,
+            log_config=None,
+            timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+        )

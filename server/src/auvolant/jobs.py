@@ -11,6 +11,11 @@ from auvolant.auth.rate_limits import delete_expired_counters
 from auvolant.auth.sessions import delete_expired_sessions
 from auvolant.catalogue.sold_out import restore_sold_out_items
 from auvolant.context import ServerContext
+from auvolant.notifications.delivery import (
+    delete_old_notifications,
+    deliver_due_emails,
+    deliver_due_pushes,
+)
 from auvolant.orders.jobs import (
     expire_overdue_orders,
     finish_payment_intents,
@@ -35,6 +40,9 @@ PERIODIC_JOBS = [
     PeriodicJob(delete_expired_sessions, interval_seconds=3600),
     PeriodicJob(delete_expired_reset_codes, interval_seconds=3600),
     PeriodicJob(delete_expired_counters, interval_seconds=900),
+    PeriodicJob(deliver_due_pushes, interval_seconds=2),
+    PeriodicJob(deliver_due_emails, interval_seconds=2),
+    PeriodicJob(delete_old_notifications, interval_seconds=3600),
 ]
 
 

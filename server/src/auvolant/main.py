@@ -11,10 +11,12 @@ from auvolant.config import ProductionSettings, load_settings
 from auvolant.context import Adapters
 from auvolant.database import Database
 from auvolant.notifications.stream_push_sender import StreamPushSender
+from auvolant.system.logs import configure_json_logs
 
 
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
+    configure_json_logs()
     create_push_sender = (
         resolve_name(settings.push_sender) if settings.push_sender else StreamPushSender
     )
