@@ -62,7 +62,7 @@ async def _claim_due_notifications(
             .limit(channel.batch_size)
             .with_for_update(of=Notification, skip_locked=True)
         )
-        batch = [OutgoingNotification(*row) for row in rows]
+        batch = [OutgoingNotification._make(row) for row in rows]
         if batch:
             # The delay grows with each attempt, and always outlasts the send's timeout.
             retry_delay = literal(channel.timeout) * (channel.attempt_count + 2)

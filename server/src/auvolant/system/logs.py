@@ -8,9 +8,9 @@ import structlog
 from structlog.typing import ExcInfo, Processor
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> str:
+def format_exception_without_message(exc_info: ExcInfo) -> str:
     """Return the stack and the type. Database and validation messages quote the input values."""
-    exception_type, exception, stack = exception_info
+    exception_type, exception, stack = exc_info
     sqlstate = getattr(getattr(exception, "orig", exception), "sqlstate", None)
     description = f"{exception_type.__module__}.{exception_type.__qualname__}"
     return "".join(
