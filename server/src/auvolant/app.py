@@ -27,11 +27,9 @@ from auvolant.payments.router import router as payments_router
 from auvolant.sales.router import router as sales_router
 from auvolant.shops.router import router as shops_router
 from auvolant.shops.update_router import router as shop_update_router
+from auvolant.system.body_limit import BodyLimitMiddleware
 from auvolant.system.request_monitoring import RequestMonitoringMiddleware
 from auvolant.system.router import router as system_router
-
-# Upload routes set a larger limit of their own.
-MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS = [
     orders_router,
@@ -77,7 +75,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third-party host.
         docs=None,
-        max_body_size=MAX_BODY_BYTES,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request is refused."},
             "5XX": {"model": ErrorResponse, "description": "The server failed."},
@@ -85,6 +82,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     app.state.context = create_context(settings, adapters)
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestMonitoringMiddleware)
     for router in ROUTERS:
         app.include_router(router)

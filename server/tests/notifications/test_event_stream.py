@@ -73,7 +73,7 @@ async def test_stream_over_user_limit_is_refused(live_server, create_client, cus
 async def test_idle_streams_hold_no_pooled_connection(
     database_url, factory, create_client, customer
 ):
-    # With one connection a pool, a stream that kept its connection would block every later request.
+    # With pools of one connection, a stream that kept its own would block every later request.
     async with run_server(database_url, environment={"DATABASE_POOL_SIZE": "1"}) as server:
         with ExitStack() as sockets:
             for _ in range(IDLE_STREAM_COUNT // MAX_STREAMS_PER_USER):
@@ -91,8 +91,7 @@ async def open_raw_stream(server, token):
     """Open GET /events on a bare socket, since the pool of httpx is slow with many connections."""
     url = httpx.URL(server.url)
     reader, writer = await asyncio.open_connection(url.host, url.port)
-    writer.write(
-        f"GET /events HTTP/1.1\r\nHost: {url.host}\r\nAuthorization: Bearer {token}\r\n\r\n".encode()
-    )
+    request = f"GET /events HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer {token}\r\n\r\n"
+    writer.write(request.encode())
     await reader.readuntil(b'"connected"')
     return writer

@@ -65,7 +65,7 @@ async def _claim_due_notifications(
         batch = [OutgoingNotification._make(row) for row in rows]
         if batch:
             # The delay grows with each attempt, and always outlasts the send's timeout.
-            retry_delay = literal(channel.timeout) * (channel.attempt_count + 2)
+            retry_delay = (channel.attempt_count + 2) * literal(channel.timeout)
             await session.execute(
                 _UPDATE_NOTIFICATIONS.where(
                     Notification.id.in_([outgoing.notification.id for outgoing in batch])

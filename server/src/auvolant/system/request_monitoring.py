@@ -41,7 +41,7 @@ class RequestMonitoringMiddleware:
         async def send_with_request_id(message: Message) -> None:
             if message["type"] == "http.response.start":
                 message["headers"].append((b"x-request-id", request_id.encode()))
-                _record_response(scope, message["status"], time.perf_counter() - start_time)
+                _record_response(scope, int(message["status"]), time.perf_counter() - start_time)
             await send(message)
 
         try:
