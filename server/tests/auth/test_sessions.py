@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 
 from auvolant.auth.models import AuthSession
 from tests.support.auth import sign_in
+from tests.support.factories import PASSWORD
 
 
 @pytest.mark.parametrize("email", ["client@example.com", " Client@Example.com "])
@@ -32,12 +33,20 @@ async def test_sign_in_compares_password_beyond_72_bytes(anonymous_client, custo
     password_prefix = "a1" * 40
     await customer_client.post(
         "/me/password",
-        json={"currentPassword": "correct1horse", "newPassword": f"{password_prefix}x"},
+        json={"currentPassword": PASSWORD, "newPassword": f"{password_prefix}x"},
     )
     email = (await customer_client.get("/me")).json()["email"]
 
     assert (await sign_in(anonymous_client, email, f"{password_prefix}x")).status_code == 200
     assert (await sign_in(anonymous_client, email, f"{password_prefix}y")).status_code == 401
+
+
+async def test_sign_in_with_language_updates_account(anonymous_client, customer, factory):
+    body = {"email": customer.email, "password": PASSWORD, "language": "fr"}
+
+    await anonymous_client.post("/auth/signin", json=body)
+
+    assert (await factory.reload(customer)).language == "fr"
 
 
 async def test_sign_out_revokes_that_token(customer_client):

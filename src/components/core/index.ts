@@ -35,4 +35,5 @@ export { Text } from './Text';
 export { FieldError, TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { DiscardChangesSheet, UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { useRefreshControl } from './useRefreshControl';

@@ -17,6 +17,12 @@ export const core = {
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose from my photos',
   removePhoto: 'Remove the photo',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   trades: {
     bakery: 'Bakery',
     pastry: 'Pastry shop',

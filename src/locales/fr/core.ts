@@ -19,6 +19,12 @@ export const core: typeof english = {
   takePhoto: 'Prendre une photo',
   choosePhoto: 'Choisir dans mes photos',
   removePhoto: 'Retirer la photo',
+  discard: {
+    title: 'Abandonner la saisie ?',
+    message: 'Ce que vous avez saisi n’est pas enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
   trades: {
     bakery: 'Boulangerie',
     pastry: 'Pâtisserie',

@@ -1,5 +1,7 @@
+export { account } from './account';
 export { address } from './address';
 export { admin } from './admin';
+export { auth } from './auth';
 export { common } from './common';
 export { core } from './core';
 export { errors } from './errors';

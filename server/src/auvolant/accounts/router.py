@@ -2,8 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from auvolant.accounts import profile, saved_vehicles
-from auvolant.accounts.schemas import ChangePasswordRequest, UpdateProfileRequest
+from auvolant.accounts import erasure, export, profile, saved_vehicles
+from auvolant.accounts.schemas import (
+    ChangePasswordRequest,
+    DataExportResponse,
+    DeleteAccountRequest,
+    UpdateProfileRequest,
+)
 from auvolant.auth.dependencies import AnyCaller, CustomerCaller
 from auvolant.dependencies import Context, ReadSession, WriteSession
 from auvolant.users.schemas import UserResponse, VehicleRequest
@@ -22,6 +27,21 @@ async def update_profile(
     body: UpdateProfileRequest, caller: AnyCaller, session: WriteSession
 ) -> UserResponse:
     return await profile.update_profile(session, caller.user_id, body)
+
+
+@router.delete("", status_code=204)
+async def delete_account(
+    body: DeleteAccountRequest, caller: AnyCaller, session: WriteSession, context: Context
+) -> None:
+    """Erase every personal field. An active order is a 409."""
+    await erasure.delete_account(session, context, caller, body.password)
+
+
+@router.get("/export")
+async def export_user_data(
+    caller: AnyCaller, session: ReadSession, context: Context
+) -> DataExportResponse:
+    return await export.export_user_data(session, caller, context.get_current_time())
 
 
 @router.post("/password", status_code=204)

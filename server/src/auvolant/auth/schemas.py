@@ -1,9 +1,10 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from auvolant.schemas import ApiModel, Phone, RequestModel
+from auvolant.users.models import Language
 from auvolant.users.schemas import EmailAddress, PersonName, UserResponse
 
 MAX_PASSWORD_LENGTH = 128
@@ -37,6 +38,9 @@ class SignUpRequest(RequestModel):
 class SignInRequest(RequestModel):
     email: EmailAddress
     password: CurrentPassword
+    language: Language | None = Field(
+        default=None, description="Becomes the language of the account's notifications and emails."
+    )
 
 
 class ForgotPasswordRequest(RequestModel):

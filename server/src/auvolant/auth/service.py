@@ -55,9 +55,10 @@ async def sign_in_user(
     if user is None or not is_correct:
         raise invalid_credentials_error
     # A password change or an erasure during the check must not leave a valid token behind.
-    await session.refresh(user, with_for_update={"read": True})
+    await session.refresh(user, with_for_update={"key_share": True})
     if user.password_hash != verified_hash:
         raise invalid_credentials_error
+    user.language = request.language or user.language
     response = await build_auth_response(session, context, user)
     await session.commit()
     return response

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, DetailHeader, Footer, Screen, Text } from '@/components/core';
+import { spacing } from '@/constants';
+
+interface AuthScreenProps {
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit: () => Promise<void>;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The layout of the forms that come before signing in. */
+export function AuthScreen({
+  title,
+  subtitle,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+  onBack,
+  children,
+}: AuthScreenProps): ReactElement {
+  return (
+    <Screen
+      glow
+      header={<DetailHeader onBack={onBack} />}
+      footer={
+        <Footer>
+          <Button label={submitLabel} loading={isSubmitting} onPress={onSubmit} />
+        </Footer>
+      }
+    >
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="secondary">{subtitle}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xs, marginBottom: spacing.sm },
+});

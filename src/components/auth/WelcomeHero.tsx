@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+
+import { Illustration, ImageTile } from '@/components/core';
+import { colors, durations, spacing } from '@/constants';
+
+const MAX_SIZE = 380;
+const MAX_WINDOW_HEIGHT_RATIO = 0.42;
+
+// Sizes and offsets from the centre are fractions of the picture's side.
+const CAR_SIZE = 0.46;
+const TILES = [
+  { illustration: 'baguette-bread', size: 0.2, x: -0.35, y: -0.25, degrees: -10 },
+  { illustration: 'bouquet', size: 0.2, x: 0.32, y: -0.31, degrees: 9 },
+  { illustration: 'leafy-green', size: 0.17, x: -0.33, y: 0.28, degrees: 7 },
+  { illustration: 'cheese-wedge', size: 0.18, x: 0.36, y: 0.24, degrees: -8 },
+] as const;
+
+interface OrbitTileProps {
+  tile: (typeof TILES)[number];
+  heroSize: number;
+  progress: SharedValue<number>;
+}
+
+function OrbitTile({ tile, heroSize, progress }: OrbitTileProps): ReactElement {
+  const entrance = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [
+      { translateX: tile.x * heroSize * progress.get() },
+      { translateY: tile.y * heroSize * progress.get() },
+      { rotate: `${tile.degrees * progress.get()}deg` },
+    ],
+  }));
+  return (
+    <Animated.View style={[styles.layer, entrance]}>
+      <ImageTile illustration={tile.illustration} size={tile.size * heroSize} style={styles.tile} />
+    </Animated.View>
+  );
+}
+
+/** A car, and the goods of four shops that spread out around it. */
+export function WelcomeHero(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(width - 2 * spacing.screen, height * MAX_WINDOW_HEIGHT_RATIO, MAX_SIZE);
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: durations.pulse, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+
+  return (
+    <View aria-hidden style={[styles.hero, { minHeight: size }]}>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Defs>
+          <RadialGradient id="welcome-glow">
+            <Stop offset={0} stopColor={colors.action} stopOpacity={0.5} />
+            <Stop offset={1} stopColor={colors.action} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={50} cy={50} r={44} fill="url(#welcome-glow)" />
+        <Circle cx={50} cy={50} r={43} fill="none" stroke={colors.borderStrong} strokeWidth={0.3} />
+        <Circle cx={50} cy={50} r={31} fill="none" stroke={colors.border} strokeWidth={0.3} />
+      </Svg>
+      {TILES.map((tile) => (
+        <OrbitTile key={tile.illustration} tile={tile} heroSize={size} progress={progress} />
+      ))}
+      {/* The car is drawn in the lower part of its image. */}
+      <View style={[styles.layer, { paddingBottom: (CAR_SIZE * size) / 3 }]}>
+        <Illustration name="automobile" size={CAR_SIZE * size} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute' },
+  tile: { backgroundColor: colors.background },
+});

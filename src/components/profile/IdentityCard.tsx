@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isNoConnectionError } from '@/apis/errors';
+import {
+  Badge,
+  Banner,
+  Card,
+  OfflineBanner,
+  RingedInitial,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '@/components/core';
+import { radii, sizes, spacing } from '@/constants';
+import { useMe } from '@/hooks/useMe';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { formatPhone } from '@/lib/phone';
+
+/** Who is signed in. A failure stays inside the card, so that signing out is always within reach. */
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation(['account', 'core']);
+  const { data: user, error, dataUpdatedAt, refetch } = useMe();
+
+  if (!user && error) {
+    return (
+      <Banner
+        icon="error-outline"
+        tone="danger"
+        title={t('loadFailed')}
+        message={getErrorMessage(error)}
+        action={{ label: t('core:retry'), onPress: () => refetch() }}
+      />
+    );
+  }
+  if (!user) {
+    return (
+      <SkeletonGroup>
+        <Card style={styles.card}>
+          <Skeleton width={sizes.tile} height={sizes.tile} radius={radii.pill} />
+          <View style={styles.skeletonLines}>
+            <Skeleton width="60%" />
+            <Skeleton width="80%" height={spacing.md} />
+            <Skeleton width="45%" height={spacing.md} />
+          </View>
+        </Card>
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <>
+      {isNoConnectionError(error) && (
+        <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />
+      )}
+      <Card style={styles.card}>
+        <RingedInitial name={user.firstName} size={sizes.tile} />
+        <View style={styles.text}>
+          <Text variant="heading" numberOfLines={3}>
+            {user.firstName} {user.lastName}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {user.email}
+          </Text>
+          {user.phone ? (
+            <Text variant="caption" color="muted">
+              {formatPhone(user.phone)}
+            </Text>
+          ) : null}
+          {user.role !== 'customer' && (
+            <View style={styles.role}>
+              <Badge label={t(`roles.${user.role}`)} tone="action" />
+            </View>
+          )}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: spacing.xxs },
+  skeletonLines: { flex: 1, gap: spacing.sm },
+  role: { flexDirection: 'row', marginTop: spacing.xs },
+});

@@ -1,0 +1,69 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  welcome: {
+    brand: 'Auvolant',
+    title: 'Vos commerçants, jusqu’à votre voiture.',
+    subtitle:
+      'Commandez au prix de la boutique. Garez-vous, prévenez d’un geste, restez au volant.',
+  },
+  fields: {
+    lastName: 'Nom',
+    firstName: 'Prénom',
+    phone: 'Téléphone',
+    phonePlaceholder: '06 12 34 56 78',
+    email: 'E-mail',
+    emailPlaceholder: 'nom@exemple.fr',
+    password: 'Mot de passe',
+    newPassword: 'Nouveau mot de passe',
+    passwordConfirmation: 'Confirmez le mot de passe',
+    passwordMismatch: 'Les deux mots de passe sont différents.',
+  },
+  passwordRules: {
+    length: '{{minLength}} caractères ou plus',
+    letter: 'Une lettre',
+    digit: 'Un chiffre',
+    met: '{{rule}} : c’est bon',
+    unmet: '{{rule}} : à ajouter',
+    error: 'Il faut au moins {{minLength}} caractères, dont une lettre et un chiffre.',
+  },
+  signUp: {
+    title: 'Créez votre compte',
+    subtitle: 'C’est gratuit, et sans frais sur vos commandes.',
+    action: 'Créer un compte',
+    signInInstead: 'Se connecter avec cet e-mail',
+  },
+  signIn: {
+    title: 'Bon retour',
+    subtitle: 'Clients et commerçants se connectent ici.',
+    action: 'Se connecter',
+    noAccount: 'Première visite ?',
+    expiredTitle: 'Votre session a pris fin',
+    expiredMessage: 'Reconnectez-vous pour continuer.',
+  },
+  forgot: {
+    title: 'Mot de passe oublié',
+    subtitle:
+      'Indiquez l’e-mail de votre compte : vous recevrez un code pour en choisir un nouveau.',
+    action: 'Recevoir un code',
+    hasCode: 'J’ai déjà un code',
+  },
+  reset: {
+    title: 'Consultez vos e-mails',
+    subtitle: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé.',
+    code: 'Code',
+    codeHint: '8 chiffres, valable 30 minutes. Pensez à vérifier vos indésirables.',
+    action: 'Changer le mot de passe',
+    resend: 'Renvoyer un code',
+    resent: 'Un nouveau code arrive',
+    done: 'Mot de passe modifié',
+  },
+  invitation: {
+    open: 'J’ai une invitation',
+    title: 'Rejoignez votre commerce',
+    subtitle: 'Utilisez l’adresse e-mail qui a reçu l’invitation.',
+    code: 'Code d’invitation',
+    codeHint: 'Les 8 chiffres indiqués dans l’e-mail d’invitation.',
+    action: 'Rejoindre le commerce',
+  },
+};
