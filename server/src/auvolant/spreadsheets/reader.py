@@ -16,6 +16,9 @@ from auvolant.schemas import ApiModel
 
 MAX_EXPANDED_BYTES = 50 * 1024 * 1024
 MAX_COLUMN_COUNT = 200
+MAX_ROW_COUNT = 20_000
+# Titles and the header, which come on top of MAX_ROW_COUNT.
+MAX_HEADING_ROW_COUNT = 30
 # Excel's own limit. It bounds the time spent on empty rows.
 MAX_ROW_NUMBER = 1_048_576
 # What Excel writes in Western Europe: CSV UTF-8, Unicode text, CSV, CSV (Macintosh), CSV (MS-DOS).
@@ -68,18 +71,18 @@ class SpreadsheetTooLargeError(InvalidInputError):
 class TooManyRowsError(InvalidInputError):
     code = "too_many_rows"
 
-    def __init__(self, max_row_count: int) -> None:
-        super().__init__(f"The file has more than {max_row_count} rows")
+    def __init__(self) -> None:
+        super().__init__(f"The file has more than {MAX_ROW_COUNT} rows")
 
 
-def _collect_rows(records: Iterable[list[str]], max_row_count: int) -> list[SheetRow]:
+def _collect_rows(records: Iterable[list[str]]) -> list[SheetRow]:
     rows = []
     for number, record in enumerate(records, start=1):
         cells = [cell.strip() for cell in record[:MAX_COLUMN_COUNT]]
         if any(cells):
             rows.append(SheetRow(number, cells))
-        if len(rows) > max_row_count or number > MAX_ROW_NUMBER:
-            raise TooManyRowsError(max_row_count)
+        if len(rows) > MAX_ROW_COUNT + MAX_HEADING_ROW_COUNT or number > MAX_ROW_NUMBER:
+            raise TooManyRowsError
     return rows
 
 
@@ -110,17 +113,17 @@ def _iterate_csv_records(text: str) -> Iterator[list[str]]:
         ) from error
 
 
-def _read_csv(content: bytes, max_row_count: int) -> list[Sheet]:
+def _read_csv(content: bytes) -> list[Sheet]:
     encoding = chardet.detect(content, include_encodings=CSV_ENCODINGS, max_bytes=len(content) + 1)[
         "encoding"
     ]
     if encoding is None:
         raise UnsupportedSpreadsheetError
     text = content.decode(encoding, errors="replace")
-    return [Sheet(None, _collect_rows(_iterate_csv_records(text), max_row_count))]
+    return [Sheet(None, _collect_rows(_iterate_csv_records(text)))]
 
 
-def _check_archive_limits(archive: ZipFile, max_row_count: int) -> None:
+def _check_archive_limits(archive: ZipFile) -> None:
     """Refuse an oversized workbook without the cost of parsing its XML."""
     if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
         raise SpreadsheetTooLargeError(f"The file expands to more than {MAX_EXPANDED_BYTES} bytes")
@@ -128,8 +131,8 @@ def _check_archive_limits(archive: ZipFile, max_row_count: int) -> None:
         with archive.open(member) as member_file:
             # With a size argument, decompression stops at the size that the archive declares.
             xml = member_file.read(member.file_size)
-        if len(_ROW_END_TAG_PATTERN.findall(xml)) > max_row_count:
-            raise TooManyRowsError(max_row_count)
+        if len(_ROW_END_TAG_PATTERN.findall(xml)) > MAX_ROW_COUNT + MAX_HEADING_ROW_COUNT:
+            raise TooManyRowsError
 
 
 def _format_cell(value: object) -> str:
@@ -139,9 +142,9 @@ def _format_cell(value: object) -> str:
     return "" if value is None else str(value)
 
 
-def _read_xlsx(content: bytes, max_row_count: int) -> list[Sheet]:
+def _read_xlsx(content: bytes) -> list[Sheet]:
     with ZipFile(BytesIO(content)) as archive:
-        _check_archive_limits(archive, max_row_count)
+        _check_archive_limits(archive)
     workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     sheets = []
     for worksheet in workbook.worksheets:
@@ -153,7 +156,7 @@ def _read_xlsx(content: bytes, max_row_count: int) -> list[Sheet]:
             [_format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
             for values in worksheet.iter_rows(values_only=True)
         )
-        rows = _collect_rows(records, max_row_count)
+        rows = _collect_rows(records)
         # XLSX omits a row's trailing empty cells, which Excel's CSV output keeps.
         column_count = max((len(row.cells) for row in rows), default=0)
         for row in rows:
@@ -162,12 +165,12 @@ def _read_xlsx(content: bytes, max_row_count: int) -> list[Sheet]:
     return sheets
 
 
-def read_spreadsheet(content: bytes, max_row_count: int) -> list[Sheet]:
+def read_spreadsheet(content: bytes) -> list[Sheet]:
     """Return the visible sheets with their non-empty rows. The content decides the format."""
     if not content.startswith(_ZIP_SIGNATURE):
-        return _read_csv(content, max_row_count)
+        return _read_csv(content)
     try:
-        return _read_xlsx(content, max_row_count)
+        return _read_xlsx(content)
     except ApiError:
         raise
     except Exception as error:

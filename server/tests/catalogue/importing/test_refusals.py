@@ -3,10 +3,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from auvolant.catalogue.importing.layout import MAX_ROW_COUNT
 from auvolant.catalogue.importing.service import MAX_FILE_BYTES
 from auvolant.catalogue.limits import MAX_CATEGORY_COUNT
-from auvolant.spreadsheets.reader import MAX_EXPANDED_BYTES
+from auvolant.spreadsheets.reader import MAX_EXPANDED_BYTES, MAX_ROW_COUNT
 from tests.catalogue.helpers import (
     build_xlsx,
     get_categories,

@@ -1,1 +1,1 @@
-"""`layout` finds the table, `rows` reads it, `plan` compares, `service` writes."""
+"""`layout` finds the table, `rows` reads it, `plan` compares, `storage` writes."""

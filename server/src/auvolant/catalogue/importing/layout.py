@@ -17,11 +17,15 @@ from auvolant.catalogue.importing.titles import (
     suggest_mapping,
 )
 from auvolant.errors import InvalidInputError
-from auvolant.spreadsheets.reader import Sheet, SheetRow, TooManyRowsError, read_spreadsheet
+from auvolant.spreadsheets.reader import (
+    MAX_HEADING_ROW_COUNT,
+    MAX_ROW_COUNT,
+    Sheet,
+    SheetRow,
+    TooManyRowsError,
+    read_spreadsheet,
+)
 
-MAX_ROW_COUNT = 20_000
-# The header is looked for among this many leading rows.
-HEADER_SEARCH_ROW_COUNT = 30
 MAX_TITLE_LENGTH = 100
 SAMPLE_COUNT = 3
 MAX_SAMPLE_LENGTH = 40
@@ -59,7 +63,7 @@ def _list_titles(row: SheetRow) -> list[str]:
 
 def _find_header(sheet: Sheet) -> SheetRow | None:
     # A title row fills one cell, and a product row has a price.
-    wide_rows = [row for row in sheet.rows[:HEADER_SEARCH_ROW_COUNT] if len(_list_titles(row)) > 1]
+    wide_rows = [row for row in sheet.rows[:MAX_HEADING_ROW_COUNT] if len(_list_titles(row)) > 1]
     text_rows = [row for row in wide_rows if not any(map(is_price, _list_titles(row)))]
     best_row = max(text_rows, key=lambda row: count_known_titles(_list_titles(row)), default=None)
     if best_row and (count_known_titles(_list_titles(best_row)) or best_row is wide_rows[0]):
@@ -73,7 +77,7 @@ def _count_sheet_titles(sheet: Sheet) -> int:
 
 
 def read_product_table(content: bytes) -> ProductTable:
-    sheets = read_spreadsheet(content, MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
+    sheets = read_spreadsheet(content)
     sheet = max(
         (sheet for sheet in sheets if sheet.rows),
         key=_count_sheet_titles,
@@ -87,7 +91,7 @@ def read_product_table(content: bytes) -> ProductTable:
     if not rows:
         raise EmptySpreadsheetError("The file has no product row")
     if len(rows) > MAX_ROW_COUNT:
-        raise TooManyRowsError(MAX_ROW_COUNT)
+        raise TooManyRowsError
     filled_indexes = {index for row in rows for index, cell in enumerate(row.cells) if cell}
     titles_by_index = {
         index: header.get_cell(index)[:MAX_TITLE_LENGTH] if header else ""

@@ -30,7 +30,7 @@ _NEW_ITEM_DEFAULTS = {"description": "", "available": True, "age_restricted": Fa
 
 @dataclass
 class ImportPlan:
-    """The rows to write. All those of one list have the same keys, so they form one batch."""
+    """The rows to write. All those of one list have the same keys."""
 
     report: ImportReport = field(default_factory=ImportReport)
     new_categories: list[ColumnValues] = field(default_factory=list)
