@@ -36,7 +36,6 @@ async def import_file(client, shop, content, *, mapping=None, dry_run=False):
     """`content` is the file's bytes, or its text, which is sent as UTF-8."""
     return await client.post(
         f"/shops/{shop.id}/catalogue/import",
-        params={"dryRun": dry_run},
+        params={"dryRun": dry_run} | ({"mapping": json.dumps(mapping)} if mapping else {}),
         files={"file": ("export", content)},
-        data={"mapping": json.dumps(mapping)} if mapping else {},
     )

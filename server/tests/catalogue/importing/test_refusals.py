@@ -65,7 +65,7 @@ async def test_price_without_tax_cannot_be_mapped_by_hand(merchant_client, shop)
 async def test_negative_column_index_is_refused(merchant_client, shop):
     response = await import_file(merchant_client, shop, "nom;prix\nPain;1", mapping={"name": -1})
 
-    assert get_error_fields(response) == ["mapping.name"]
+    assert get_error_fields(response) == ["mapping"]
 
 
 @pytest.mark.parametrize(

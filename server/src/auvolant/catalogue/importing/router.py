@@ -1,17 +1,37 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, UploadFile
-from pydantic import Json
+from fastapi import APIRouter, Depends, Query, UploadFile
+from pydantic import TypeAdapter, ValidationError
 
 from auvolant.auth.dependencies import MerchantCaller
 from auvolant.catalogue.importing import service
 from auvolant.catalogue.importing.schemas import ColumnMapping, ImportColumnsResponse, ImportReport
 from auvolant.dependencies import Context, WriteSession
+from auvolant.errors import InvalidFieldError
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(max_body_size=service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+
+_MAPPING_ADAPTER = TypeAdapter[ColumnMapping](ColumnMapping)
+
+
+async def _parse_mapping(
+    mapping: Annotated[
+        str | None,
+        Query(
+            max_length=500,
+            description='Replaces the suggested mapping. JSON, such as {"name": 0, "price": 3}.',
+        ),
+    ] = None,
+) -> ColumnMapping | None:
+    try:
+        return None if mapping is None else _MAPPING_ADAPTER.validate_json(mapping)
+    except ValidationError as error:
+        raise InvalidFieldError(
+            "mapping", "invalid_mapping", "Expected a JSON object of column indexes by ImportField"
+        ) from error
 
 
 @router.post("/shops/{id}/catalogue/import/columns")
@@ -29,10 +49,7 @@ async def import_catalogue(
     caller: MerchantCaller,
     session: WriteSession,
     context: Context,
-    mapping: Annotated[
-        Json[ColumnMapping] | None,
-        Form(description='Replaces the suggested mapping, for example {"name": 0, "price": 3}.'),
-    ] = None,
+    mapping: Annotated[ColumnMapping | None, Depends(_parse_mapping)],
     dry_run: Annotated[bool, Query(alias="dryRun")] = False,
 ) -> ImportReport:
     """Create and update items from a CSV or XLSX file, in one transaction."""
