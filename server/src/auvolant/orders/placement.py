@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from datetime import UTC
 from uuid import uuid4
 
 from sqlalchemy import bindparam, select
@@ -146,7 +147,7 @@ async def _create_order(
         payment_ref=payment_ref,
         car_payment_method=request.car_payment_method,
         tendered_cents=request.tendered_cents,
-        pickup_at=request.pickup_at,
+        pickup_at=request.pickup_at.astimezone(UTC) if request.pickup_at else None,
         submitted_at=current_time,
         expires_at=current_time + ANSWER_TIMEOUT,
     )

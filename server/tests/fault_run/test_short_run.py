@@ -1,0 +1,13 @@
+from auvolant.migrations.runner import upgrade_database
+from tests.fault_run.runner import FaultRun
+from tests.support.databases import create_temporary_database
+
+
+async def test_no_order_payment_or_notification_is_lost_under_faults(tmp_path):
+    with create_temporary_database() as database_url:
+        upgrade_database(database_url)
+
+        report = await FaultRun(database_url, tmp_path, seed=1).execute(100, max_uptime_seconds=4)
+
+    assert report.violations == []
+    assert report.counts["workers killed"] > 0
