@@ -10,14 +10,12 @@ from auvolant.migrations.runner import upgrade_database
 from tests.fault_run.runner import FaultRun
 from tests.support.databases import create_temporary_database
 
-MAX_UPTIME_SECONDS = 15
-
 
 def run_faults(order_count: int = 2000, seed: int = 1):
     with create_temporary_database() as database_url, TemporaryDirectory() as output_directory:
         upgrade_database(database_url)
         fault_run = FaultRun(database_url, Path(output_directory), seed)
-        report = asyncio.run(fault_run.execute(order_count, MAX_UPTIME_SECONDS))
+        report = asyncio.run(fault_run.execute(order_count))
     for name, count in sorted(report.counts.items()):
         print(f"{count:>7} {name}")
     print(f"{len(report.violations):>7} violations", *report.violations, sep="\n")

@@ -28,6 +28,7 @@ from tests.support.servers import find_free_port, run_server, wait_until
 FAULT_RATE = 0.1
 SHOP_COUNT = 4
 CUSTOMERS_PER_SHOP = 4
+ORDERS_BETWEEN_DISRUPTIONS = (10, 50)
 RECOVERY_CLOCK_OFFSET_SECONDS = 3600
 
 # `current_database()` limits the cut to the run's own database.
@@ -74,42 +75,37 @@ class FaultRun:
             "CLOCK_START": self.start_time.isoformat(),
             "CLOCK_OFFSET_SECONDS": str(clock_offset_seconds),
             "PUSH_LOG_PATH": str(self.push_log_path),
+            "UVICORN_LOG_LEVEL": "warning",
         }
         app_factory = "tests.fault_run.worker:create_unreliable_app"
         return run_server(
             self.database_url, port=port, app_factory=app_factory, environment=environment
         )
 
-    async def restart_worker_forever(self, port, max_uptime_seconds):
-        while True:
-            # Leaving the block sends SIGKILL.
-            async with self.run_worker(port, FAULT_RATE):
-                await asyncio.sleep(self.random.uniform(0.3, 1) * max_uptime_seconds)
-            self.counts["workers killed"] += 1
-
-    async def cut_connections_forever(self, max_interval_seconds):
+    async def cut_connections(self):
         connection = await psycopg.AsyncConnection.connect(self.database_url, autocommit=True)
         async with connection:
-            while True:
-                await asyncio.sleep(self.random.uniform(0.3, 1) * max_interval_seconds)
-                cursor = await connection.execute(CUT_CONNECTIONS_QUERY)
-                self.counts["database connections cut"] += cursor.rowcount
+            cursor = await connection.execute(CUT_CONNECTIONS_QUERY)
+            self.counts["database connections cut"] += cursor.rowcount
 
-    async def send_traffic(self, order_count, all_participants, max_uptime_seconds):
+    async def run_disrupted_worker(self, port, traffic):
+        """Alternate connection cuts and kills. Orders pace them, so a slow machine keeps up."""
+        while not traffic.is_finished:
+            # Leaving the block sends SIGKILL.
+            async with self.run_worker(port, FAULT_RATE):
+                await traffic.wait_for_orders(self.random.randint(*ORDERS_BETWEEN_DISRUPTIONS))
+                await self.cut_connections()
+                await traffic.wait_for_orders(self.random.randint(*ORDERS_BETWEEN_DISRUPTIONS))
+            self.counts["workers killed"] += 1
+
+    async def send_traffic(self, order_count, all_participants):
         ports = [find_free_port(), find_free_port()]
         worker_urls = [f"http://127.0.0.1:{port}" for port in ports]
         async with httpx.AsyncClient(timeout=10) as client, asyncio.TaskGroup() as task_group:
-            fault_tasks = [
-                task_group.create_task(self.cut_connections_forever(max_uptime_seconds)),
-                *(
-                    task_group.create_task(self.restart_worker_forever(port, max_uptime_seconds))
-                    for port in ports
-                ),
-            ]
             traffic = Traffic(client, worker_urls, self.seed, self.counts)
+            for port in ports:
+                task_group.create_task(self.run_disrupted_worker(port, traffic))
             await traffic.run_orders(order_count, all_participants)
-            for task in fault_tasks:
-                task.cancel()
         return traffic.responses_by_key
 
     async def wait_for_recovery(self, session):
@@ -121,7 +117,7 @@ class FaultRun:
         async with self.run_worker(find_free_port(), 0, RECOVERY_CLOCK_OFFSET_SECONDS):
             await wait_until(is_work_finished)
 
-    async def execute(self, order_count, max_uptime_seconds):
+    async def execute(self, order_count):
         settings = DevSettings(database_url=self.database_url, password_hash_rounds=4)
         ledger_database = Database(self.database_url)
         stand_ins = create_stand_ins(ledger_database, SystemClock())
@@ -130,9 +126,7 @@ class FaultRun:
         # The cuts would break pooled connections, so the pools start again for the checks.
         await context.database.close_connections()
 
-        responses_by_key = await self.send_traffic(
-            order_count, all_participants, max_uptime_seconds
-        )
+        responses_by_key = await self.send_traffic(order_count, all_participants)
 
         async with context.database.create_read_session() as session:
             await self.wait_for_recovery(session)

@@ -7,7 +7,7 @@ async def test_no_order_payment_or_notification_is_lost_under_faults(tmp_path):
     with create_temporary_database() as database_url:
         upgrade_database(database_url)
 
-        report = await FaultRun(database_url, tmp_path, seed=1).execute(100, max_uptime_seconds=4)
+        report = await FaultRun(database_url, tmp_path, seed=1).execute(order_count=120)
 
     assert report.violations == []
-    assert report.counts["workers killed"] > 0
+    assert report.counts["workers killed"] > 2

@@ -49,6 +49,20 @@ class Traffic:
     counts: Counter
     # Every order that a response showed, by idempotency key.
     responses_by_key: dict[str, list[dict]] = field(default_factory=dict)
+    is_finished: bool = False
+    progress: asyncio.Condition = field(default_factory=asyncio.Condition)
+
+    async def wait_for_orders(self, order_count):
+        """Return once `order_count` more orders are placed, or the traffic has finished."""
+        target_count = len(self.responses_by_key) + order_count
+        async with self.progress:
+            await self.progress.wait_for(
+                lambda: self.is_finished or len(self.responses_by_key) >= target_count
+            )
+
+    async def report_progress(self):
+        async with self.progress:
+            self.progress.notify_all()
 
     async def send_request(self, random, token, method, path, body, headers=None):
         headers = {"Authorization": f"Bearer {token}", **(headers or {})}
@@ -89,6 +103,7 @@ class Traffic:
         [steps] = random.choices(scenarios, weights)
         order = await self.place_order(random, participants, key)
         self.responses_by_key[key] = [order]
+        await self.report_progress()
 
         async def send_action(role, action, body):
             token = participants.tokens_by_role[role]
@@ -111,3 +126,5 @@ class Traffic:
         async with asyncio.TaskGroup() as task_group:
             for participants in all_participants:
                 task_group.create_task(run_remaining_orders(participants))
+        self.is_finished = True
+        await self.report_progress()

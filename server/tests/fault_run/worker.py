@@ -1,10 +1,13 @@
 """The application that the fault run's workers serve: unreliable adapters and a fast clock."""
 
 import asyncio
+import logging
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from random import Random
+
+import structlog
 
 from auvolant.app import create_app
 from auvolant.context import Adapters
@@ -71,6 +74,9 @@ class DiscardingEmailSender:
 
 
 def create_unreliable_app():
+    # The injected faults would fill the output with expected warnings and failed jobs.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.ERROR))
+    logging.getLogger("apscheduler").setLevel(logging.CRITICAL)
     settings = WorkerSettings()
     random = Random(settings.fault_seed)
     ledger_engine = Database(settings.database_url, pool_size=3).engine
