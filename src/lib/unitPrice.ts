@@ -1,7 +1,7 @@
 import type { Formatters } from './formats';
 
 /** `perBaseUnit` is how many of the unit make one kilogram or one litre. */
-const UNITS = {
+export const UNITS = {
   g: { symbol: 'g', baseUnit: 'kg', perBaseUnit: 1000 },
   kg: { symbol: 'kg', baseUnit: 'kg', perBaseUnit: 1 },
   ml: { symbol: 'ml', baseUnit: 'L', perBaseUnit: 1000 },

@@ -2,6 +2,8 @@ export { account } from './account';
 export { address } from './address';
 export { admin } from './admin';
 export { auth } from './auth';
+export { catalogue } from './catalogue';
+export { catalogueImport } from './catalogueImport';
 export { common } from './common';
 export { core } from './core';
 export { errors } from './errors';

@@ -4,8 +4,14 @@ export const errors: typeof english = {
   codes: {
     camera_permission_denied:
       'Autorisez l’appareil photo dans les réglages du téléphone pour prendre une photo.',
+    catalogue_changed:
+      'Le catalogue a changé sur un autre appareil. Vérifiez, puis enregistrez à nouveau.',
+    catalogue_full: 'Un catalogue est limité à 20\u00A0000 articles et 500 catégories.',
+    category_not_empty:
+      'Cette catégorie contient maintenant des articles. Choisissez quoi en faire.',
     conflict: 'Cet élément a changé entre-temps. Actualisez, puis réessayez.',
     email_taken: 'Un compte utilise déjà cet e-mail.',
+    empty_spreadsheet: 'Ce fichier ne contient aucun produit.',
     forbidden: 'Votre compte ne permet pas cette action.',
     invalid_credentials: 'L’e-mail ou le mot de passe est incorrect.',
     invalid_transition: 'Cette commande a changé entre-temps.',
@@ -14,18 +20,25 @@ export const errors: typeof english = {
     not_found: 'Cet élément n’est plus disponible.',
     payload_too_large: 'Ce fichier est trop volumineux.',
     service_unavailable: 'Le service est très sollicité. Réessayez dans un instant.',
+    spreadsheet_too_large:
+      'Ce classeur est trop lourd. Ne gardez que la feuille des produits, ou enregistrez-le en CSV.',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
+    too_many_rows: 'Ce fichier dépasse 20\u00A0000 lignes.',
     unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
     unknown: 'Un problème est survenu. Veuillez réessayer.',
+    unsupported_spreadsheet:
+      'Enregistrez-le en CSV ou Excel (.xlsx), sans mot de passe, puis réessayez.',
     validation_error: 'Certaines informations sont à corriger.',
     vehicle_limit_reached: 'Supprimez un véhicule avant d’en ajouter un autre.',
   },
   fields: {
     email_taken: 'Un compte utilise déjà cet e-mail.',
     greater_than_equal: 'Cette valeur est trop basse.',
+    image_too_large: 'Cette photo est trop grande. Choisissez-en une autre.',
     invalid: 'Vérifiez cette valeur.',
     invalid_code: 'Ce code est incorrect ou a expiré. Vérifiez-le, ou demandez-en un nouveau.',
     invalid_email: 'Saisissez un e-mail de la forme nom@exemple.fr.',
+    invalid_image: 'Choisissez une photo JPEG, PNG ou WebP.',
     invalid_phone:
       'Saisissez un numéro valide. Pour l’étranger, commencez par l’indicatif, par exemple +32.',
     invalid_plate: 'Utilisez seulement des lettres, des chiffres, des espaces et des tirets.',
@@ -34,6 +47,7 @@ export const errors: typeof english = {
     plate_taken: 'Vous avez déjà enregistré ce véhicule.',
     string_too_long: 'Ce texte est trop long.',
     string_too_short: 'Ce texte est trop court.',
+    unknown_category: 'Cette catégorie a été supprimée. Choisissez-en une autre.',
     weak_password: 'Il faut au moins une lettre et un chiffre.',
     wrong_password: 'Ce mot de passe est incorrect.',
   },

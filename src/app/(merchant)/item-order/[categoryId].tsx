@@ -1,0 +1,1 @@
+export { ItemOrderScreen as default } from '@/components/catalogue/categories/ReorderScreens';

@@ -1,0 +1,78 @@
+import type { catalogueImport as english } from '../en/catalogueImport';
+
+export const catalogueImport: typeof english = {
+  title: 'Importer depuis ma caisse',
+  step: 'Étape {{number}} sur 3',
+  file: {
+    headline: 'Les prix de la boutique, sans les ressaisir',
+    export: 'Exportez vos produits',
+    exportHint: 'Depuis votre caisse ou un tableur. Un nom et un prix TTC suffisent.',
+    check: 'Vérifiez l’aperçu',
+    checkHint: 'Rien ne change avant votre validation.',
+    repeat: 'Recommencez à chaque tarif',
+    repeatHint: 'Les articles sont mis à jour, sans doublon ni suppression.',
+    choose: 'Choisir un fichier',
+    limits: 'CSV ou Excel (.xlsx), jusqu’à 10 Mo et 20\u00A0000 lignes',
+    failed: 'Ce fichier n’a pas pu être lu',
+    malformedRow:
+      'Un guillemet est mal placé à la ligne {{rowNumber}}. Corrigez-le, ou enregistrez le fichier en .xlsx.',
+  },
+  mapping: {
+    title: 'Vérifiez les colonnes',
+    rowCount_one: '{{count}} ligne',
+    rowCount_other: '{{count, number}} lignes',
+    sheet: 'feuille «\u00A0{{sheetName}}\u00A0»',
+    required: 'Obligatoire',
+    optional: 'Facultatif',
+    optionalHint: 'Ce que vous n’importez pas reste tel quel dans votre catalogue.',
+    choose: 'À choisir',
+    unused: 'Non importé',
+    untitledColumn: 'Colonne {{number}}',
+    question: 'Dans quelle colonne de votre fichier\u00A0?',
+    excludesTax: 'Hors taxes\u00A0: ce n’est pas un prix de vente',
+    taxTitle: 'Ces prix sont hors taxes',
+    taxMessage:
+      '«\u00A0{{title}}\u00A0» n’est pas ce que paient vos clients. Refaites l’export avec les prix TTC, ou choisissez la colonne qui les contient.',
+    continue: 'Voir l’aperçu',
+  },
+  outcomes: {
+    new: 'Nouveaux',
+    changed: 'Modifiés',
+    unchanged: 'Inchangés',
+    rejected: 'Rejetés',
+  },
+  preview: {
+    title: 'Aperçu',
+    row: 'Ligne {{number}}',
+    unnamed: 'Sans nom',
+    previousPrice: 'avant {{price}}',
+    apply_one: 'Importer {{count}} article',
+    apply_other: 'Importer {{count, number}} articles',
+    confirm: 'Confirmer que mes prix sont à jour',
+    backToColumns: 'Revoir les colonnes',
+    hint: 'Vos clients voient le résultat aussitôt.',
+    skipped_one: '{{count}} ligne rejetée sera ignorée.',
+    skipped_other: '{{count, number}} lignes rejetées seront ignorées.',
+    empty: {
+      new: 'Aucun nouvel article',
+      changed: 'Aucun article modifié',
+      unchanged: 'Aucun article inchangé',
+      rejected: 'Aucune ligne rejetée',
+    },
+  },
+  causes: {
+    missing_value: '{{field}}\u00A0: la case est vide',
+    invalid_value: '{{field}}\u00A0: «\u00A0{{value}}\u00A0» n’est pas reconnu',
+    too_long: '{{field}}\u00A0: le texte est trop long',
+    ambiguous_price:
+      '«\u00A0{{value}}\u00A0» est ambigu\u00A0: écrivez le prix avec deux décimales',
+    price_out_of_range: 'Le prix «\u00A0{{value}}\u00A0» est nul ou trop élevé',
+    extra_cells: 'Plus de cases que de colonnes\u00A0: vérifiez ses virgules',
+    total_row: 'Un total, pas un produit',
+    duplicate: 'Même produit qu’à la ligne {{duplicateRowNumber}}, qui est retenue',
+  },
+  result: {
+    title: 'Votre catalogue est à jour',
+    message: 'Vos clients voient ces prix, datés d’aujourd’hui.',
+  },
+};
