@@ -35,9 +35,10 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
         backgroundColor: ACCENT_COLOR,
       },
       // Libraries declare these for features that the app does not use.
+      // WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and earlier.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },

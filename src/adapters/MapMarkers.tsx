@@ -11,11 +11,11 @@ interface PinMarkerProps {
   onImageLoad?: () => void;
 }
 
-/** The drawing of a pin, centred on its coordinates. */
+/** Centred on the pin's coordinates. The root view gives the marker its size, so it must not collapse. */
 export function PinMarker({ pin, isSelected, onImageLoad }: PinMarkerProps): ReactElement {
   if (!pin.image) {
     return (
-      <View style={styles.target}>
+      <View collapsable={false} style={styles.target}>
         <View style={isSelected ? styles.selectedHalo : styles.halo}>
           <View style={[styles.dot, pin.isMuted && styles.mutedDot]} />
         </View>
@@ -23,7 +23,7 @@ export function PinMarker({ pin, isSelected, onImageLoad }: PinMarkerProps): Rea
     );
   }
   return (
-    <View style={isSelected ? styles.selectedHalo : styles.target}>
+    <View collapsable={false} style={isSelected ? styles.selectedHalo : styles.target}>
       <View
         style={[styles.disc, pin.isMuted && styles.mutedDisc, isSelected && styles.selectedDisc]}
       >

@@ -51,7 +51,8 @@ export interface LocationAdapter {
 
 export interface OrderNotification {
   id: string;
-  orderId: string;
+  /** Null for a notification about the shop itself. */
+  orderId: string | null;
   title: string;
   body: string;
 }

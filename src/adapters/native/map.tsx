@@ -21,7 +21,7 @@ interface NativePinProps {
 function NativePin({ pin, isSelected, onPress }: NativePinProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
 
-  // Android draws a marker into a bitmap. Tracking its changes would redraw it on every frame.
+  // Android draws a marker into a bitmap, and does not notice a change of colour or image.
   useEffect(() => markerRef.current?.redraw(), [isSelected, pin.isMuted]);
 
   return (
@@ -30,7 +30,7 @@ function NativePin({ pin, isSelected, onPress }: NativePinProps): ReactElement {
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       anchor={CENTER_ANCHOR}
       zIndex={isSelected ? 2 : 1}
-      tracksViewChanges={false}
+      stopPropagation
       accessibilityRole="button"
       accessibilityLabel={pin.label}
       onPress={onPress}

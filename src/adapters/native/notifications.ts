@@ -1,18 +1,11 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationsAdapter, PermissionStatus } from '../types';
+import type { NotificationsAdapter } from '../types';
 
 const ORDERS_CHANNEL_ID = 'orders';
 
-function getPermissionStatus(
-  response: Notifications.NotificationPermissionsStatus,
-): PermissionStatus {
-  if (response.granted) {
-    return 'granted';
-  }
-  // Android 13 and later report `denied` before the first prompt too.
-  return response.canAskAgain ? 'undetermined' : 'denied';
-}
+// Android 13 lets the app ask a second time. It does so after a restart, not at every order.
+let hasPrompted = false;
 
 export const notifications: NotificationsAdapter = {
   async configure(channelName) {
@@ -33,11 +26,18 @@ export const notifications: NotificationsAdapter = {
   },
 
   async getPermission() {
-    return getPermissionStatus(await Notifications.getPermissionsAsync());
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') {
+      return 'granted';
+    }
+    // Android 13 reports `denied` before the first prompt too.
+    return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
   },
 
   async requestPermission() {
-    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    const { status } = await Notifications.requestPermissionsAsync();
+    hasPrompted = true;
+    return status === 'granted' ? 'granted' : 'denied';
   },
 
   async getPushToken() {
