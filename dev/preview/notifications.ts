@@ -18,7 +18,9 @@ export const notifications: NotificationsAdapter = {
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       window.focus();
-      pressListeners.forEach((listener) => listener(orderId));
+      if (orderId) {
+        pressListeners.forEach((listener) => listener(orderId));
+      }
     };
     shownNotifications.push(notification);
   },

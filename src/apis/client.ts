@@ -5,7 +5,7 @@ import { getLanguage } from '@/locales/i18n';
 
 import { convertAxiosError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 interface ApiClientOptions {
   baseUrl: string;

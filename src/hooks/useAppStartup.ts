@@ -33,7 +33,7 @@ function connectQueriesToDevice(): void {
 
 /** Restores the language and the session with no request. Returns true once screens can render. */
 export function useAppStartup(): boolean {
-  const { apiUrl, tokenStorage } = useAdapters();
+  const { apiUrl, tokenStorage, notifications } = useAdapters();
 
   useEffect(() => {
     configureApiClient({
@@ -48,14 +48,16 @@ export function useAppStartup(): boolean {
     return persistSession(tokenStorage);
   }, [apiUrl, tokenStorage]);
 
+  // The next user of the device must find nothing of an account that has signed out.
   useEffect(
     () =>
       useSessionStore.subscribe(({ session }, previousState) => {
         if (previousState.session && !session) {
           void removePersistedQueries();
+          void notifications.dismissAllNotifications();
         }
       }),
-    [],
+    [notifications],
   );
 
   return useSessionStore((state) => state.isRestored);

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-/** `connecting` lasts until an attempt succeeds or fails, so it calls for no warning. */
-export type LiveStatus = 'connecting' | 'live' | 'disconnected';
+import type { LiveStatus } from '@/apis/eventSubscription';
 
 const useLiveStatusStore = create<{ status: LiveStatus }>(() => ({ status: 'connecting' }));
 

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { ExpoRoot, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { inMemoryContext, requireContext } from 'expo-router/internal/testing';
 import path from 'node:path';
-import { type ReactElement, useEffect } from 'react';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
 import { AdaptersContext } from '@/adapters/context';
 import type { Adapters } from '@/adapters/types';
@@ -14,6 +14,8 @@ import { type Role, type Session, SESSION_STORAGE_KEY } from '@/store/session';
 import { buildSession } from '../factories/session';
 import { createFakeAdapters } from './fakeAdapters';
 
+type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
+
 interface RenderOptions {
   /** Signs in as `buildSession(role)`. With neither `role` nor `session`, nobody is signed in. */
   role?: Role;
@@ -22,6 +24,8 @@ interface RenderOptions {
   adapters?: Adapters;
   /** What `useLocalSearchParams` returns. */
   params?: Record<string, string>;
+  /** Replaces the route files of src/app when a path is opened. */
+  routes?: RouteContext;
 }
 
 let currentLocation = { pathname: '/', params: {} };
@@ -68,7 +72,7 @@ export async function renderApp(target: string | ReactElement, options: RenderOp
 
   const isPath = typeof target === 'string';
   const routes = isPath
-    ? requireContext(path.resolve(__dirname, '../../src/app'))
+    ? (options.routes ?? requireContext(path.resolve(__dirname, '../../src/app')))
     : createElementRoutes(target);
   const query = params ? `?${new URLSearchParams(params)}` : '';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 
@@ -9,6 +9,7 @@ import { synchroniseServerClock } from '@/lib/serverClock';
 import { useLanguageStore } from '@/store/language';
 import { useSessionStore } from '@/store/session';
 
+import { streamConnections } from './fakeEventStream';
 import { handleRequest, resetMockApi, unexpectedRequests } from './mockApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -20,6 +21,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo/fetch', () => ({ fetch: require('./fakeEventStream').fetchEventStream }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
@@ -49,7 +51,9 @@ beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   resetMockApi();
+  streamConnections.length = 0;
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
   setLiveStatus('connecting');
   synchroniseServerClock(new Date().toISOString());
   useSessionStore.setState(useSessionStore.getInitialState());

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { TabDefinition } from '@/components/app/TabBar';
 import { TabsLayout } from '@/components/app/TabsLayout';
+import { useNotificationPresses } from '@/hooks/useNotificationPresses';
 
 const TABS: TabDefinition[] = [
   { routeName: 'board', labelKey: 'board', icon: 'inventory' },
@@ -10,6 +11,11 @@ const TABS: TabDefinition[] = [
   { routeName: 'settings', labelKey: 'settings', icon: 'settings' },
 ];
 
+function getOrderHref(orderId: string): string {
+  return `/board?orderId=${orderId}`;
+}
+
 export default function MerchantTabsLayout(): ReactElement {
+  useNotificationPresses(getOrderHref);
   return <TabsLayout tabs={TABS} />;
 }
