@@ -1,3 +1,4 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { TextStyle } from 'react-native';
 
 export const fontFamilies = {
@@ -7,6 +8,8 @@ export const fontFamilies = {
 } as const;
 
 export const fontAssets = {
+  // Loaded with the text fonts, so that icons do not appear after their screen.
+  ...MaterialIcons.font,
   [fontFamilies.regular]: require('../../assets/fonts/Inter-Regular.ttf'),
   [fontFamilies.semiBold]: require('../../assets/fonts/Inter-SemiBold.ttf'),
   [fontFamilies.bold]: require('../../assets/fonts/Inter-Bold.ttf'),

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { useAdapters } from '@/adapters/context';
 import { configureApiClient } from '@/apis/client';
+import { bindCartToSession } from '@/store/cart';
 import { useLanguageStore } from '@/store/language';
 import {
   expireSession,
@@ -34,6 +35,8 @@ function connectQueriesToDevice(): void {
 /** Restores the language and the session with no request. Returns true once screens can render. */
 export function useAppStartup(): boolean {
   const { apiUrl, tokenStorage, notifications } = useAdapters();
+
+  useEffect(() => bindCartToSession(), []);
 
   useEffect(() => {
     configureApiClient({

@@ -27,7 +27,7 @@ type ListProps<Item> = Omit<
 };
 
 /** A result can be pressed while the keyboard of a search field is open. */
-function renderScrollView(props: ScrollViewProps): ReactElement {
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" {...props} />
   );

@@ -15,9 +15,14 @@ export const errors = {
     no_connection: 'No connection',
     not_found: 'This is no longer available.',
     payload_too_large: 'This file is too large.',
+    payment_timeout:
+      'Your bank did not answer in time. You have not been charged. Try again, or pay at the car.',
     service_unavailable: 'The service is busy. Try again in a moment.',
+    shop_busy: 'This shop is very busy right now. Try again in a few minutes.',
+    shop_closed: 'This shop has just stopped taking orders.',
     spreadsheet_too_large:
       'This workbook is too large. Keep only the sheet of products, or save it as CSV.',
+    too_many_open_orders: 'You have too many orders in progress. Collect or cancel one first.',
     too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
     too_many_rows: 'This file has more than 20,000 rows.',
     unauthorized: 'Your session has ended. Please sign in again.',
@@ -27,6 +32,8 @@ export const errors = {
     vehicle_limit_reached: 'Delete a vehicle before adding another.',
   },
   fields: {
+    below_minimum_amount: 'This amount is too small for a card payment.',
+    card_unavailable: 'Card payment is not available. You can pay at the car.',
     email_taken: 'An account already uses this email.',
     greater_than_equal: 'This value is too low.',
     image_too_large: 'This photo is too large. Choose another one.',
@@ -39,6 +46,9 @@ export const errors = {
     invalid_plate: 'Use only letters, digits, spaces and hyphens.',
     less_than_equal: 'This value is too high.',
     missing: 'This field is required.',
+    pickup_in_past: 'This pickup time has passed. Choose another.',
+    pickup_not_today: 'Choose a pickup time today.',
+    pickup_outside_hours: 'The shop is closed at this pickup time. Choose another.',
     plate_taken: 'You have already saved this vehicle.',
     string_too_long: 'This text is too long.',
     string_too_short: 'This text is too short.',

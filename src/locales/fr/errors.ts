@@ -19,9 +19,15 @@ export const errors: typeof english = {
     no_connection: 'Pas de connexion',
     not_found: 'Cet élément n’est plus disponible.',
     payload_too_large: 'Ce fichier est trop volumineux.',
+    payment_timeout:
+      'Votre banque n’a pas répondu à temps. Rien n’a été débité. Réessayez ou payez à la voiture.',
     service_unavailable: 'Le service est très sollicité. Réessayez dans un instant.',
+    shop_busy: 'Ce commerce a trop de commandes en cours. Réessayez dans quelques minutes.',
+    shop_closed: 'Ce commerce vient de fermer les commandes.',
     spreadsheet_too_large:
       'Ce classeur est trop lourd. Ne gardez que la feuille des produits, ou enregistrez-le en CSV.',
+    too_many_open_orders:
+      'Vous avez trop de commandes en cours. Retirez-en ou annulez-en une d’abord.',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
     too_many_rows: 'Ce fichier dépasse 20\u00A0000 lignes.',
     unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
@@ -32,6 +38,8 @@ export const errors: typeof english = {
     vehicle_limit_reached: 'Supprimez un véhicule avant d’en ajouter un autre.',
   },
   fields: {
+    below_minimum_amount: 'Ce montant est trop faible pour un paiement par carte.',
+    card_unavailable: 'Le paiement par carte est indisponible. Vous pouvez payer à la voiture.',
     email_taken: 'Un compte utilise déjà cet e-mail.',
     greater_than_equal: 'Cette valeur est trop basse.',
     image_too_large: 'Cette photo est trop grande. Choisissez-en une autre.',
@@ -44,6 +52,9 @@ export const errors: typeof english = {
     invalid_plate: 'Utilisez seulement des lettres, des chiffres, des espaces et des tirets.',
     less_than_equal: 'Cette valeur est trop élevée.',
     missing: 'Ce champ est obligatoire.',
+    pickup_in_past: 'Cette heure de retrait est passée. Choisissez-en une autre.',
+    pickup_not_today: 'Choisissez une heure de retrait aujourd’hui.',
+    pickup_outside_hours: 'Le commerce est fermé à cette heure. Choisissez-en une autre.',
     plate_taken: 'Vous avez déjà enregistré ce véhicule.',
     string_too_long: 'Ce texte est trop long.',
     string_too_short: 'Ce texte est trop court.',

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, {
+  FadeInDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Button, Footer } from '@/components/core';
+import { durations } from '@/constants';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getItemCount, getTotalCents } from '@/lib/cart';
+import { useCartStore } from '@/store/cart';
+
+const PULSE_SCALE = 1.04;
+
+/** Slides in with the shop's first item and pulses at each change of quantity. */
+export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
+  const { t } = useTranslation('cart');
+  const { formatMoney } = useFormatters();
+  const itemCount = useCartStore((state) =>
+    state.shop?.id === shopId ? getItemCount(state.lines) : 0,
+  );
+  const totalCents = useCartStore((state) => getTotalCents(state.lines));
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    if (itemCount === 0) return;
+    const timing = { duration: durations.fast };
+    scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
+  }, [itemCount, scale]);
+
+  if (itemCount === 0) return null;
+  return (
+    <Animated.View entering={FadeInDown.duration(durations.normal)}>
+      <Footer>
+        <Animated.View aria-live="polite" style={pulse}>
+          <Button
+            label={t('viewCart', { count: itemCount })}
+            trailingText={formatMoney(totalCents)}
+            onPress={() => router.navigate('/cart')}
+          />
+        </Animated.View>
+      </Footer>
+    </Animated.View>
+  );
+}

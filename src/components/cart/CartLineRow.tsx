@@ -1,0 +1,97 @@
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ImageTile, Sheet, Stepper, Text, Touchable } from '@/components/core';
+import { sizes, spacing } from '@/constants';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { CartLine } from '@/lib/cart';
+import { getItemIllustration } from '@/lib/itemIllustration';
+import { MAX_LINE_QUANTITY, updateCartLine } from '@/store/cart';
+
+import { NoteField } from './NoteField';
+
+interface CartLineRowProps {
+  line: CartLine;
+  trade: string;
+}
+
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  trade,
+}: CartLineRowProps): ReactElement {
+  const { t } = useTranslation('cart');
+  const { formatMoney } = useFormatters();
+  // Null while the note's sheet is closed.
+  const [typedNote, setTypedNote] = useState<string | null>(null);
+
+  // Every way of closing the sheet saves, so that typed text is not lost.
+  function saveNote(): void {
+    if (typedNote !== null) updateCartLine(line.itemId, { note: typedNote.trim() });
+    setTypedNote(null);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        scaleOnPress={false}
+        onPress={() => setTypedNote(line.note)}
+        style={styles.summary}
+      >
+        <ImageTile
+          illustration={getItemIllustration(line.name, line.categoryName, trade)}
+          photoUrl={line.photoUrl}
+          size={sizes.tileSmall}
+        />
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{line.name}</Text>
+          <Text variant="caption" color={line.note ? 'muted' : 'action'}>
+            {line.note ? t('note.quoted', { note: line.note }) : t('note.add')}
+          </Text>
+          <Text variant="price" color="gold">
+            {formatMoney(line.unitPriceCents * line.qty)}
+          </Text>
+        </View>
+      </Touchable>
+      <Stepper
+        name={line.name}
+        value={line.qty}
+        max={MAX_LINE_QUANTITY}
+        onChange={(qty) => updateCartLine(line.itemId, { qty })}
+      />
+      <Sheet
+        visible={typedNote !== null}
+        onClose={saveNote}
+        title={line.name}
+        footer={<Button label={t('note.save')} onPress={saveNote} />}
+      >
+        <NoteField
+          autoFocus
+          value={typedNote ?? ''}
+          onChangeText={setTypedNote}
+          onSubmitEditing={saveNote}
+        />
+      </Sheet>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  // The stepper moves to a line of its own when the summary would be narrower than this basis.
+  summary: {
+    flexGrow: 1,
+    flexBasis: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

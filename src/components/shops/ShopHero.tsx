@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Shop } from '@/apis/shops';
+import { Badge, Banner, Icon, Illustration, ImageTile, Text, Touchable } from '@/components/core';
+import { sizes, spacing } from '@/constants';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useShopStatus } from '@/hooks/useShopStatus';
+import { getTradeIllustration } from '@/lib/trades';
+
+import { ShopHoursSheet } from './ShopHoursSheet';
+
+const PICTURE_SIZE = 88;
+
+export function ShopHero({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation('shops');
+  const { formatShortDate } = useFormatters();
+  const status = useShopStatus(shop);
+  const [areHoursVisible, setAreHoursVisible] = useState(false);
+  const illustration = getTradeIllustration(shop.category);
+
+  return (
+    <View>
+      <View style={styles.identity}>
+        <View style={styles.text}>
+          <Text role="heading" variant="title">
+            {shop.name}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {shop.address}
+          </Text>
+        </View>
+        {shop.coverPhotoUrl ? (
+          <ImageTile
+            illustration={illustration}
+            photoUrl={shop.coverPhotoUrl}
+            size={PICTURE_SIZE}
+          />
+        ) : (
+          <Illustration name={illustration} size={PICTURE_SIZE} />
+        )}
+      </View>
+      <Touchable
+        scaleOnPress={false}
+        onPress={() => setAreHoursVisible(true)}
+        style={styles.status}
+      >
+        <Badge label={status.label} tone={status.tone} />
+        <Text variant="caption" color="secondary" style={styles.text}>
+          {status.detail} ·{' '}
+          <Text variant="label" color="action">
+            {t('seeHours')}
+          </Text>
+        </Text>
+      </Touchable>
+      <View style={styles.prices}>
+        <Icon name="verified" color="action" />
+        <View style={styles.text}>
+          <Text variant="caption" color="action">
+            {t('samePrices')}
+          </Text>
+          {shop.pricesUpdatedAt ? (
+            <Text variant="small" color="muted">
+              {t('pricesUpdatedOn', { date: formatShortDate(shop.pricesUpdatedAt, shop.timeZone) })}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {shop.closedReason && (
+        <Banner
+          tone="gold"
+          icon="schedule"
+          title={t(`closed.${shop.closedReason}`)}
+          message={t('closed.message')}
+          style={styles.banner}
+        />
+      )}
+      <ShopHoursSheet
+        shop={shop}
+        visible={areHoursVisible}
+        onClose={() => setAreHoursVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  prices: { flexDirection: 'row', gap: spacing.sm },
+  banner: { marginTop: spacing.md },
+});
