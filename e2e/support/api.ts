@@ -89,7 +89,7 @@ function buildSignUpRequest(firstName: string, lastName: string): Schemas['SignU
   return {
     firstName,
     lastName,
-    phone: '0639980001',
+    phone: '0199001234',
     email: createEmailAddress(),
     password: PASSWORD,
   };

@@ -10,7 +10,7 @@ import { useLanguageStore } from '@/store/language';
 import { useSessionStore } from '@/store/session';
 
 import { streamConnections } from './fakeEventStream';
-import { handleRequest, resetMockApi, unexpectedRequests } from './mockApi';
+import { handleRequest, mockApi, resetMockApi, unexpectedRequests } from './mockApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -51,6 +51,8 @@ beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   resetMockApi();
+  // Every staff screen listens for new orders.
+  mockApi('GET /shops/shop-1/board', { items: [] });
   streamConnections.length = 0;
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

@@ -1,14 +1,25 @@
 import Tabs from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { TabBar, type TabDefinition } from './TabBar';
 
-export function TabsLayout({ tabs }: { tabs: TabDefinition[] }): ReactElement {
+interface TabsLayoutProps {
+  tabs: TabDefinition[];
+  /** Stays on screen in every tab. */
+  aboveTabBar?: ReactNode;
+}
+
+export function TabsLayout({ tabs, aboveTabBar }: TabsLayoutProps): ReactElement {
   return (
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      tabBar={(props) => (
+        <>
+          {aboveTabBar}
+          <TabBar {...props} tabs={tabs} />
+        </>
+      )}
     />
   );
 }

@@ -10,7 +10,6 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  trailingIcon?: IconName;
   dot?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,7 +18,6 @@ export function Badge({
   label,
   tone = 'neutral',
   icon,
-  trailingIcon,
   dot = false,
   style,
 }: BadgeProps): ReactElement {
@@ -33,7 +31,6 @@ export function Badge({
         <Text variant="smallStrong" color={text} style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={sizes.iconSmall} color={text} />}
       </View>
     </View>
   );

@@ -21,7 +21,7 @@ const SIZES = {
     country: 'smallStrong',
     borderRadius: radii.sm,
   },
-  large: { height: 66, bandWidth: 24, text: 'display', country: 'price', borderRadius: radii.sm },
+  large: { height: 70, bandWidth: 22, text: 'plate', country: 'price', borderRadius: radii.sm },
 } as const;
 
 interface NumberPlateProps {

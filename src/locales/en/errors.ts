@@ -2,12 +2,15 @@
 export const errors = {
   codes: {
     camera_permission_denied: 'Allow camera access in your phone’s settings to take a photo.',
+    capture_declined: 'The customer’s bank declined the payment.',
+    capture_pending: 'The card payment is still being confirmed.',
     catalogue_changed: 'The catalogue has changed on another device. Check it and save again.',
     catalogue_full: 'A catalogue holds up to 20,000 items and 500 categories.',
     category_not_empty: 'This category now has items. Choose what happens to them.',
     conflict: 'This has changed in the meantime. Refresh and try again.',
     email_taken: 'An account already uses this email.',
     empty_spreadsheet: 'This file has no products.',
+    export_too_large: 'This period has too many sales for one file. Export it week by week.',
     forbidden: 'Your account is not allowed to do this.',
     invalid_credentials: 'The email or the password is incorrect.',
     invalid_transition: 'This order has changed in the meantime.',

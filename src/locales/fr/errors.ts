@@ -4,6 +4,8 @@ export const errors: typeof english = {
   codes: {
     camera_permission_denied:
       'Autorisez l’appareil photo dans les réglages du téléphone pour prendre une photo.',
+    capture_declined: 'La banque du client a refusé le paiement.',
+    capture_pending: 'Le paiement par carte est en cours de confirmation.',
     catalogue_changed:
       'Le catalogue a changé sur un autre appareil. Vérifiez, puis enregistrez à nouveau.',
     catalogue_full: 'Un catalogue est limité à 20\u00A0000 articles et 500 catégories.',
@@ -12,6 +14,7 @@ export const errors: typeof english = {
     conflict: 'Cet élément a changé entre-temps. Actualisez, puis réessayez.',
     email_taken: 'Un compte utilise déjà cet e-mail.',
     empty_spreadsheet: 'Ce fichier ne contient aucun produit.',
+    export_too_large: 'Trop de ventes pour un seul fichier. Exportez semaine par semaine.',
     forbidden: 'Votre compte ne permet pas cette action.',
     invalid_credentials: 'L’e-mail ou le mot de passe est incorrect.',
     invalid_transition: 'Cette commande a changé entre-temps.',

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { TabDefinition } from '@/components/app/TabBar';
 import { TabsLayout } from '@/components/app/TabsLayout';
+import { getBoardHref } from '@/components/board/boardRules';
+import { WaitingCarBar } from '@/components/board/WaitingCarBar';
 import { useNotificationPresses } from '@/hooks/useNotificationPresses';
 
 const TABS: TabDefinition[] = [
@@ -11,11 +13,7 @@ const TABS: TabDefinition[] = [
   { routeName: 'settings', labelKey: 'settings', icon: 'settings' },
 ];
 
-function getOrderHref(orderId: string): string {
-  return `/board?orderId=${orderId}`;
-}
-
 export default function MerchantTabsLayout(): ReactElement {
-  useNotificationPresses(getOrderHref);
-  return <TabsLayout tabs={TABS} />;
+  useNotificationPresses(getBoardHref);
+  return <TabsLayout tabs={TABS} aboveTabBar={<WaitingCarBar />} />;
 }

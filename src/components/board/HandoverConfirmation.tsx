@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
+
+import type { Order } from '@/apis/orders';
+import { RingedIllustration, Text } from '@/components/core';
+import { colors, durations, spacing } from '@/constants';
+import { playHaptic } from '@/lib/haptics';
+
+const DISPLAY_DURATION_MS = 1400;
+
+interface HandoverConfirmationProps {
+  order: Order;
+  onFinished: () => void;
+}
+
+/** Covers the board for a moment. It also absorbs a second tap, which would hit the next card. */
+export function HandoverConfirmation({
+  order,
+  onFinished,
+}: HandoverConfirmationProps): ReactElement {
+  const { t } = useTranslation('board');
+  const message = t('handover.done', { name: order.customer.firstName });
+
+  useEffect(() => {
+    playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onFinished, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, onFinished]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(durations.fast)}
+      exiting={FadeOut.duration(durations.normal)}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <Animated.View entering={ZoomIn.duration(durations.normal)}>
+        <RingedIllustration name="party-popper" tone="success" />
+      </Animated.View>
+      <Text variant="heading" color="success" align="center">
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    // Also covers the counts, which rise above the tabs.
+    top: -spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Sales } from '@/apis/sales';
+import { ImageTile, Row, RowGroup, Text } from '@/components/core';
+import { sizes } from '@/constants';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useShop } from '@/hooks/useShops';
+import { useStaffShopId } from '@/hooks/useStaffShopId';
+import { getItemIllustration } from '@/lib/itemIllustration';
+
+export function BestSellers({ sales }: { sales: Sales }): ReactElement {
+  const { t } = useTranslation('sales');
+  const { formatMoney } = useFormatters();
+  const trade = useShop(useStaffShopId()).data?.category ?? '';
+
+  return (
+    <RowGroup title={t('bestSellers.title')}>
+      {sales.bestSellers.map(({ itemId, name, qty, totalCents }) => (
+        <Row
+          key={itemId}
+          label={name}
+          description={t('bestSellers.qty', { count: qty })}
+          leading={
+            <ImageTile illustration={getItemIllustration(name, '', trade)} size={sizes.tileSmall} />
+          }
+          trailing={
+            <Text variant="price" color="gold">
+              {formatMoney(totalCents)}
+            </Text>
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
