@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Types each value in the field that has its key as label. */
+export function fillFields(valuesByLabel: Record<string, string>) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), value);
+  }
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
