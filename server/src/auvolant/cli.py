@@ -13,6 +13,7 @@ from auvolant.accounts.operators import OperatorDetails, create_operator
 from auvolant.config import DatabaseSettings, ProductionSettings, load_settings
 from auvolant.geocoding.commands import import_address_files
 from auvolant.migrations.runner import upgrade_database
+from auvolant.model_registry import register_all_models
 from auvolant.system.logs import configure_json_logs
 from auvolant.users.models import Language
 from auvolant.users.service import EmailTakenError
@@ -46,6 +47,7 @@ def create_operator_account(
 ) -> None:
     """Create an operator in the database at DATABASE_URL. Asks for each value that is missing."""
     database_url = load_settings(DatabaseSettings).database_url
+    register_all_models()
     try:
         details = OperatorDetails(
             email=email,

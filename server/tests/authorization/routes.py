@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from tests.support.factories import PASSWORD
 from tests.support.orders import VEHICLE
+from tests.support.photos import build_photo
 
 PUBLIC = ()
 CUSTOMER = ("customer",)
@@ -13,7 +14,7 @@ STAFF = MERCHANT + OPERATOR
 EVERYONE = CUSTOMER + STAFF
 
 CSV_UPLOAD = {"file": ("items.csv", b"nom;prix\nBaguette;1,30\n")}
-PHOTO_UPLOAD = {"file": ("photo.png", b"not an image")}
+PHOTO_UPLOAD = {"file": ("photo.jpg", build_photo(size=(8, 8)))}
 
 
 @dataclass(frozen=True)

@@ -5,12 +5,7 @@ from PIL import ExifTags, Image
 
 from auvolant.images.service import MAX_IMAGE_UPLOAD_BYTES
 from tests.catalogue.helpers import get_items
-
-
-def build_photo(size=(1600, 1200), mode="RGB", image_format="JPEG", **save_options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
-    return output.getvalue()
+from tests.support.photos import build_photo
 
 
 def build_exif(tag, value):

@@ -1,13 +1,11 @@
-from importlib import import_module
-
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 from auvolant.config import DatabaseSettings, load_settings
 from auvolant.database import Base, build_driver_url
+from auvolant.model_registry import register_all_models
 
-# The application imports every model, which registers its table in Base.metadata.
-import_module("auvolant.app")
+register_all_models()
 
 database_url = (
     context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
