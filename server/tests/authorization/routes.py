@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from tests.support.factories import PASSWORD
 from tests.support.orders import VEHICLE
 from tests.support.photos import build_photo
 
@@ -52,7 +51,7 @@ ROUTE_RULES = [
     RouteRule("POST", "/auth/signout", EVERYONE),
     RouteRule("GET", "/me", EVERYONE),
     RouteRule("PATCH", "/me", EVERYONE),
-    RouteRule("DELETE", "/me", CUSTOMER, body={"password": PASSWORD}),
+    RouteRule("DELETE", "/me", EVERYONE),
     RouteRule("GET", "/me/export", EVERYONE),
     RouteRule("POST", "/me/password", EVERYONE),
     RouteRule("PUT", "/me/vehicle", CUSTOMER),
