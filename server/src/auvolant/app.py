@@ -15,7 +15,6 @@ from auvolant.catalogue.router import router as catalogue_router
 from auvolant.config import Settings
 from auvolant.context import Adapters, ServerContext, create_context
 from auvolant.error_handlers import register_error_handlers
-from auvolant.errors import ErrorResponse
 from auvolant.geocoding.router import router as geocoding_router
 from auvolant.images.router import router as images_router
 from auvolant.jobs import create_scheduler
@@ -30,6 +29,9 @@ from auvolant.shops.update_router import router as shop_update_router
 from auvolant.system.body_limit import BodyLimitMiddleware
 from auvolant.system.request_monitoring import RequestMonitoringMiddleware
 from auvolant.system.router import router as system_router
+
+# Not `model`, which would document errors with the media type of a file or stream route.
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
 
 ROUTERS = [
     orders_router,
@@ -76,8 +78,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         # The documentation pages load scripts from a third-party host.
         docs=None,
         responses={
-            "4XX": {"model": ErrorResponse, "description": "The request is refused."},
-            "5XX": {"model": ErrorResponse, "description": "The server failed."},
+            "4XX": {"content": ERROR_CONTENT, "description": "The request is refused."},
+            "5XX": {"content": ERROR_CONTENT, "description": "The server failed."},
         },
     )
     app.state.context = create_context(settings, adapters)

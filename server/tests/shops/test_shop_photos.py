@@ -3,11 +3,7 @@ from io import BytesIO
 import PIL.Image
 import pytest
 
-
-def encode_photo(width=40, height=30):
-    output = BytesIO()
-    PIL.Image.new("RGB", (width, height)).save(output, "JPEG")
-    return output.getvalue()
+from tests.support.photos import build_photo
 
 
 @pytest.fixture
@@ -19,7 +15,7 @@ def upload_photo(merchant_client, shop):
 
 @pytest.mark.parametrize("kind", ["cover", "pickup"])
 async def test_uploaded_photo_is_served_resized(upload_photo, customer_client, kind):
-    updated_shop = (await upload_photo(kind, encode_photo(2560, 1280))).json()
+    updated_shop = (await upload_photo(kind, build_photo((2560, 1280)))).json()
 
     response = await customer_client.get(updated_shop[f"{kind}PhotoUrl"])
 
@@ -27,16 +23,16 @@ async def test_uploaded_photo_is_served_resized(upload_photo, customer_client, k
 
 
 async def test_new_photo_deletes_previous_one(upload_photo, merchant_client):
-    previous_url = (await upload_photo("cover", encode_photo())).json()["coverPhotoUrl"]
+    previous_url = (await upload_photo("cover", build_photo((40, 30)))).json()["coverPhotoUrl"]
 
-    await upload_photo("cover", encode_photo())
+    await upload_photo("cover", build_photo((40, 30)))
 
     assert (await merchant_client.get(previous_url)).status_code == 404
 
 
 async def test_removing_cover_keeps_pickup_photo(upload_photo, merchant_client, shop):
-    await upload_photo("cover", encode_photo())
-    pickup_url = (await upload_photo("pickup", encode_photo())).json()["pickupPhotoUrl"]
+    await upload_photo("cover", build_photo((40, 30)))
+    pickup_url = (await upload_photo("pickup", build_photo((40, 30)))).json()["pickupPhotoUrl"]
 
     updated_shop = (await merchant_client.delete(f"/shops/{shop.id}/photos/cover")).json()
 
@@ -44,7 +40,7 @@ async def test_removing_cover_keeps_pickup_photo(upload_photo, merchant_client, 
 
 
 async def test_invalid_file_keeps_previous_photo(upload_photo, merchant_client):
-    previous_url = (await upload_photo("cover", encode_photo())).json()["coverPhotoUrl"]
+    previous_url = (await upload_photo("cover", build_photo((40, 30)))).json()["coverPhotoUrl"]
 
     response = await upload_photo("cover", b"not an image")
 

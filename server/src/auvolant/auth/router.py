@@ -15,6 +15,7 @@ from auvolant.auth.schemas import (
     SignUpRequest,
 )
 from auvolant.dependencies import Context, WriteSession
+from auvolant.errors import ErrorResponse
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -26,7 +27,11 @@ async def sign_up(
     return await service.sign_up_customer(session, context, body, language)
 
 
-@router.post("/signin", dependencies=[Depends(limit_requests_per_address)])
+@router.post(
+    "/signin",
+    responses={401: {"model": ErrorResponse, "description": "The credentials are incorrect."}},
+    dependencies=[Depends(limit_requests_per_address)],
+)
 async def sign_in(
     body: SignInRequest, client_address: ClientAddress, session: WriteSession, context: Context
 ) -> AuthResponse:
