@@ -12,6 +12,8 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     clearMocks: true,
+    // Animated keeps an immediate across tests, and Node hangs when asked to clear a fake one.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   };
 }
 

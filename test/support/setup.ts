@@ -65,6 +65,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   cleanup();
+  streamConnections.forEach(({ fail }) => fail(new Error('The test has ended')));
   jest.useRealTimers();
   expect({ consoleMessages, unexpectedRequests }).toEqual({
     consoleMessages: [],

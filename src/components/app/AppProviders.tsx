@@ -1,3 +1,4 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, SplashScreen, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -21,7 +22,7 @@ const NAVIGATION_THEME: Theme = {
 /** Renders nothing, behind the splash screen, until the fonts and the session are loaded. */
 export function AppProviders({ children }: PropsWithChildren): ReactElement | null {
   const { cardEntry } = useAdapters();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialIcons.font });
   const isReady = useAppStartup() && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
