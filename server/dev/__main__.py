@@ -1,22 +1,15 @@
 """`python -m dev`: prepares the database, prints the test logins and serves the dev app."""
 
 import asyncio
-import socket
 
 import uvicorn
 
 from auvolant.config import load_settings
 from auvolant.migrations.runner import upgrade_database
 from dev.databases import create_database_if_missing
+from dev.ports import require_free_port
 from dev.seed import load_accounts, seed_empty_database
 from dev.settings import DevSettings
-
-
-def require_free_port(host: str, port: int) -> None:
-    try:
-        socket.create_server((host, port)).close()
-    except OSError as error:
-        raise SystemExit(f"Cannot listen on PORT={port}: {error.strerror}") from None
 
 
 def run_dev_server() -> None:

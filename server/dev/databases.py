@@ -1,10 +1,15 @@
 """Creates and drops databases on the PostgreSQL server that a database URL names."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
 from auvolant.database import CONNECT_TIMEOUT_SECONDS
+from dev.settings import DevSettings
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:
@@ -38,3 +43,14 @@ def drop_database(database_url: str) -> None:
     database_name = sql.Identifier(str(make_url(database_url).database))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(database_name))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of an empty database on the server of DATABASE_URL, and drop it afterwards."""
+    database_url = replace_database_name(DevSettings().database_url, f"auvolant_test_{uuid4().hex}")
+    create_database_if_missing(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

@@ -17,10 +17,10 @@ from auvolant.events.broker import EventBroker
 from auvolant.jobs import run_jobs_once
 from auvolant.migrations.runner import upgrade_database
 from auvolant.users.models import Role
+from dev.databases import create_temporary_database
 from dev.settings import DevSettings
 from dev.stand_ins import create_stand_ins
 from tests.fakes.payment_gateway import LEDGER_SCHEMA
-from tests.support.databases import create_temporary_database
 from tests.support.factories import Factory
 from tests.support.servers import run_server
 

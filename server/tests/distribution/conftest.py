@@ -9,10 +9,11 @@ import httpx
 import pytest
 from aiosmtpd.controller import Controller
 
+from dev.databases import create_temporary_database
+from dev.ports import find_free_port
 from tests.distribution.first_order import OPERATOR_EMAIL, EmailRecorder, complete_first_order
-from tests.support.databases import create_temporary_database
 from tests.support.factories import PASSWORD
-from tests.support.servers import SERVER_DIRECTORY, find_free_port, is_responding, wait_until
+from tests.support.servers import SERVER_DIRECTORY, is_responding, wait_until
 
 METRICS_TOKEN = "metrics-token-for-tests"
 

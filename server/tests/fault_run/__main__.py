@@ -7,8 +7,8 @@ from tempfile import TemporaryDirectory
 import typer
 
 from auvolant.migrations.runner import upgrade_database
+from dev.databases import create_temporary_database
 from tests.fault_run.runner import FaultRun
-from tests.support.databases import create_temporary_database
 
 
 def run_faults(order_count: int = 2000, seed: int = 1):

@@ -17,13 +17,14 @@ from auvolant.database import Database
 from auvolant.notifications.models import Notification
 from auvolant.orders.models import Order
 from auvolant.payments.models import PaymentAttempt
+from dev.ports import find_free_port
 from dev.settings import DevSettings
 from dev.stand_ins import create_stand_ins
 from tests.fault_run.checks import find_notification_violations, find_order_violations
 from tests.fault_run.traffic import Participants, Traffic
 from tests.support.consistency import find_payment_violations
 from tests.support.factories import Factory
-from tests.support.servers import find_free_port, run_server, wait_until
+from tests.support.servers import run_server, wait_until
 
 FAULT_RATE = 0.1
 SHOP_COUNT = 4

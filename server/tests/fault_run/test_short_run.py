@@ -1,6 +1,6 @@
 from auvolant.migrations.runner import upgrade_database
+from dev.databases import create_temporary_database
 from tests.fault_run.runner import FaultRun
-from tests.support.databases import create_temporary_database
 
 
 async def test_no_order_payment_or_notification_is_lost_under_faults(tmp_path):

@@ -7,7 +7,8 @@ from alembic.script import ScriptDirectory
 
 from auvolant.database import Database
 from auvolant.migrations.runner import build_alembic_config, upgrade_database
-from tests.support.databases import create_temporary_database, dump_tables
+from dev.databases import create_temporary_database
+from tests.support.databases import dump_tables
 
 # Each file holds rows in the schema of the revision that it is named after.
 ROW_FILES = sorted((Path(__file__).parent / "rows").glob("*.sql"))

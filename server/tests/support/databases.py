@@ -1,21 +1,6 @@
 from contextlib import contextmanager
-from uuid import uuid4
 
 from sqlalchemy import event, text
-
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
-from dev.settings import DevSettings
-
-
-@contextmanager
-def create_temporary_database():
-    """Yield the URL of an empty database on the server of DATABASE_URL, and drop it afterwards."""
-    database_url = replace_database_name(DevSettings().database_url, f"auvolant_test_{uuid4().hex}")
-    create_database_if_missing(database_url)
-    try:
-        yield database_url
-    finally:
-        drop_database(database_url)
 
 
 @contextmanager

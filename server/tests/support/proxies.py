@@ -3,7 +3,7 @@ from contextlib import suppress
 
 from sqlalchemy import make_url
 
-from tests.support.servers import find_free_port
+from dev.ports import find_free_port
 
 
 async def copy_bytes(reader, writer):

@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import socket
 import subprocess
 import sys
 from contextlib import asynccontextmanager
@@ -10,6 +9,8 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
+
+from dev.ports import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 WAIT_TIMEOUT_SECONDS = 60
@@ -19,11 +20,6 @@ WAIT_TIMEOUT_SECONDS = 60
 class RunningServer:
     url: str
     process: subprocess.Popen
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 async def wait_until(is_satisfied):
