@@ -121,7 +121,7 @@ def _build_order(
         submitted_at=submitted_at,
         expires_at=submitted_at + ANSWER_TIMEOUT,
     )
-    order.total_cents = order.ordered_total_cents
+    order.total_cents = sum(line.unit_price_cents * line.qty for line in order.lines)
     answered_at = submitted_at + timedelta(seconds=random.randint(20, 180))
     if status is OrderStatus.HANDED_OVER:
         order.payment_status = (

@@ -16,7 +16,7 @@ from auvolant.auth.models import AuthSession
 from auvolant.auth.sessions import Caller
 from auvolant.notifications.models import Notification
 from auvolant.orders.models import Order
-from auvolant.orders.queries import ORDERS_QUERY, build_order_response
+from auvolant.orders.queries import ORDERS_QUERY, load_order_responses
 from auvolant.shops.models import FavouriteShop, Shop
 from auvolant.users.service import get_user_response
 
@@ -52,13 +52,13 @@ async def export_user_data(
     session: AsyncSession, caller: Caller, current_time: datetime
 ) -> DataExportResponse:
     user = await get_user_response(session, caller.user_id)
-    orders = await session.scalars(
-        ORDERS_QUERY.where(Order.customer_id == caller.user_id).order_by(Order.submitted_at)
+    orders_query = ORDERS_QUERY.where(Order.customer_id == caller.user_id).order_by(
+        Order.submitted_at
     )
     return DataExportResponse(
         exported_at=current_time,
         user=user,
-        orders=[build_order_response(order, caller) for order in orders],
+        orders=await load_order_responses(session, caller, orders_query),
         favourite_shops=await _list_favourite_shops(session, caller.user_id),
         notifications=await _list_notifications(session, caller.user_id),
         devices=await _list_devices(session, caller.user_id),

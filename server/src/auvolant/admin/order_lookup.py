@@ -5,7 +5,7 @@ from auvolant.admin.operations_schemas import OrderEventResponse, OrderLookupRes
 from auvolant.auth.sessions import Caller
 from auvolant.errors import NotFoundError
 from auvolant.orders.models import Order, OrderEvent
-from auvolant.orders.queries import ORDERS_QUERY, build_order_response
+from auvolant.orders.queries import ORDERS_QUERY, load_order_responses
 from auvolant.users.models import User
 
 MAX_EVENT_COUNT = 100
@@ -25,11 +25,13 @@ _LATEST_EVENTS_QUERY = (
 
 
 async def look_up_order(session: AsyncSession, caller: Caller, number: str) -> OrderLookupResponse:
-    order = await session.scalar(ORDERS_QUERY.where(Order.number == number.upper()))
-    if order is None:
+    query = ORDERS_QUERY.where(Order.number == number.upper())
+    orders = await load_order_responses(session, caller, query)
+    if not orders:
         raise NotFoundError(f"No order has number={number}")
+    [order] = orders
     events = await session.execute(_LATEST_EVENTS_QUERY.where(OrderEvent.order_id == order.id))
     return OrderLookupResponse(
-        order=build_order_response(order, caller),
+        order=order,
         events=[OrderEventResponse.model_validate(event) for event in reversed(events.all())],
     )

@@ -16,8 +16,8 @@ from auvolant.orders.changes import (
     record_event,
 )
 from auvolant.orders.expiry import expire_order, is_overdue, reset_expiry_count
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import Order, OrderEventKind, PaymentStatus
-from auvolant.orders.queries import lock_order
 from auvolant.orders.release import finish_release
 from auvolant.orders.schemas import AcceptOrderRequest
 from auvolant.orders.status import OrderStatus, has_reached_status

@@ -10,8 +10,8 @@ from auvolant.context import ServerContext
 from auvolant.orders.acceptance import finish_capture
 from auvolant.orders.changes import record_event
 from auvolant.orders.expiry import expire_order
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import Order, OrderEventKind
-from auvolant.orders.queries import lock_order
 from auvolant.orders.release import finish_release
 from auvolant.orders.status import OrderStatus
 from auvolant.payments.gateway_calls import RETRY_BATCH_SIZE, RETRY_DELAY

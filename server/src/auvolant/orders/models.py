@@ -129,22 +129,6 @@ class Order(Base):
     shop: Mapped[Shop] = relationship(lazy="raise", viewonly=True)
     customer: Mapped[User] = relationship(lazy="raise", viewonly=True)
 
-    @property
-    def is_active(self) -> bool:
-        return self.closed_at is None
-
-    @property
-    def is_acceptance_pending(self) -> bool:
-        return self.pending_acceptance is not None
-
-    @property
-    def ordered_total_cents(self) -> int:
-        return sum(line.unit_price_cents * line.qty for line in self.lines)
-
-    @property
-    def change_cents(self) -> int | None:
-        return None if self.tendered_cents is None else self.tendered_cents - self.total_cents
-
 
 class OrderLine(Base):
     __tablename__ = "order_lines"

@@ -9,8 +9,8 @@ from auvolant.auth.sessions import Caller
 from auvolant.context import ServerContext
 from auvolant.errors import NotFoundError
 from auvolant.orders.changes import publish_order_change, record_event, require_status
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import Order, OrderEventKind
-from auvolant.orders.queries import lock_order
 from auvolant.orders.status import ACTIVE_STATUSES, OrderStatus
 
 # The same arrival response within this time is a retry or a colleague's tap, not a new promise.

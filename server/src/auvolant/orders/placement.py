@@ -1,4 +1,7 @@
-"""Creates an order once per idempotency key, and never leaves a card hold without one."""
+"""Creates an order once per idempotency key, and never leaves a card hold without one.
+
+The lock on the customer's row serializes placements with each other and with account deletion.
+"""
 
 from collections import Counter
 from dataclasses import dataclass
@@ -7,18 +10,17 @@ from uuid import uuid4
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
 from auvolant.auth.sessions import Caller
 from auvolant.context import ServerContext
-from auvolant.errors import ApiError, InvalidFieldError, UnauthorizedError
+from auvolant.errors import ApiError, InvalidFieldError
 from auvolant.orders.changes import record_event
 from auvolant.orders.errors import IdempotencyConflictError
 from auvolant.orders.expiry import ANSWER_TIMEOUT
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import Order, OrderEventKind, PaymentStatus
 from auvolant.orders.numbers import find_unused_order_number
 from auvolant.orders.placement_rules import check_car_payment, get_open_shop, price_lines
-from auvolant.orders.queries import get_order
 from auvolant.orders.schemas import PlaceOrderRequest
 from auvolant.orders.status import OrderStatus
 from auvolant.orders.vehicles import use_vehicle
@@ -29,15 +31,9 @@ from auvolant.payments.attempts import (
     start_attempt,
 )
 from auvolant.payments.gateway_calls import check_card_amount
-from auvolant.users.models import PaymentMethod, User
+from auvolant.users.models import PaymentMethod
+from auvolant.users.service import lock_user
 
-_LOCK_CUSTOMER_QUERY = (
-    select(User)
-    .options(load_only(User.first_name, User.phone, User.last_payment_method))
-    .where(User.id == bindparam("customer_id"), User.deleted_at.is_(None))
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
 _ORDER_ID_BY_KEY_QUERY = select(Order.id).where(
     Order.customer_id == bindparam("customer_id"),
     Order.idempotency_key == bindparam("idempotency_key"),
@@ -61,7 +57,7 @@ async def _place_card_order(
     context: ServerContext, session: AsyncSession, placement: Placement
 ) -> Order:
     request = placement.request
-    customer = await _lock_customer(session, placement.caller)
+    customer = await lock_user(session, placement.caller.user_id)
     if repeated_order := await _find_repeated_order(session, placement):
         return repeated_order
     # The rules run before the authorisation too, so that a refused cart puts no hold on the card.
@@ -91,14 +87,6 @@ async def _place_card_order(
     return order
 
 
-async def _lock_customer(session: AsyncSession, caller: Caller) -> User:
-    """Serialize the customer's placements with each other and with the account's deletion."""
-    customer = await session.scalar(_LOCK_CUSTOMER_QUERY, {"customer_id": caller.user_id})
-    if customer is None:
-        raise UnauthorizedError(f"The account with id={caller.user_id} is deleted")
-    return customer
-
-
 async def _find_repeated_order(session: AsyncSession, placement: Placement) -> Order | None:
     order_id = await session.scalar(
         _ORDER_ID_BY_KEY_QUERY,
@@ -106,7 +94,7 @@ async def _find_repeated_order(session: AsyncSession, placement: Placement) -> O
     )
     if order_id is None:
         return None
-    order = await get_order(session, order_id, placement.caller)
+    order = await lock_order(session, order_id, placement.caller)
     stored_lines = Counter((line.item_id, line.qty, line.note) for line in order.lines)
     requested_lines = Counter(
         (line.item_id, line.qty, line.note or None) for line in placement.request.lines
@@ -120,7 +108,7 @@ async def _create_order(
     context: ServerContext, session: AsyncSession, placement: Placement, payment_ref: str | None
 ) -> Order:
     request = placement.request
-    customer = await _lock_customer(session, placement.caller)
+    customer = await lock_user(session, placement.caller.user_id)
     if repeated_order := await _find_repeated_order(session, placement):
         return repeated_order
     check_car_payment(request)

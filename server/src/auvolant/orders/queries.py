@@ -1,21 +1,20 @@
-"""Loads orders with everything that their response needs."""
+"""Reads orders as responses, in one statement however many there are."""
 
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select, tuple_, update
+from sqlalchemy import ColumnElement, Row, Select, bindparam, func, or_, select, tuple_, update
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager, selectinload
+from sqlalchemy.orm import aliased
 
 from auvolant.auth.sessions import Caller
+from auvolant.database import Base, Database
+from auvolant.orders.access import build_order_response, can_access_order
 from auvolant.orders.errors import OrderNotFoundError
 from auvolant.orders.models import Order, OrderLine
-from auvolant.orders.schemas import (
-    BoardResponse,
-    OrderListQuery,
-    OrderListResponse,
-    OrderResponse,
-)
+from auvolant.orders.schemas import BoardResponse, OrderListQuery, OrderListResponse, OrderResponse
 from auvolant.shops.access import require_shop_staff
 from auvolant.shops.models import Shop
 from auvolant.users.models import Role, User
@@ -26,41 +25,27 @@ BOARD_SEEN_RESOLUTION = timedelta(minutes=1)
 # The time that customers wait outside. Orders with no handover give NULL, which the median skips.
 MEDIAN_WAIT = func.percentile_cont(0.5).within_group(Order.handed_over_at - Order.arrived_at)
 
-_ORDERS_WITHOUT_LINES_QUERY = (
-    select(Order)
-    .join(Order.shop)
-    .join(Order.customer)
-    .options(
-        contains_eager(Order.shop).load_only(
-            Shop.name,
-            Shop.category,
-            Shop.address,
-            Shop.phone,
-            Shop.lat,
-            Shop.lng,
-            Shop.time_zone,
-            Shop.preparation_minutes,
-            Shop.pickup_instructions,
-            Shop.pickup_lat,
-            Shop.pickup_lng,
-            Shop.pickup_image_id,
-            Shop.cover_image_id,
-            Shop.consecutive_expiry_count,
-        ),
-        contains_eager(Order.customer).load_only(User.first_name, User.phone),
+
+def _build_row_reference(model: type[Base]) -> ColumnElement[Any]:
+    return Base.metadata.tables[model.__tablename__].table_valued()
+
+
+_LINES_QUERY = select(
+    func.json_agg(aggregate_order_by(_build_row_reference(OrderLine), OrderLine.position))
+).where(OrderLine.order_id == Order.id)
+# Whole rows as JSON: the driver and the ORM spend time on each column, and an order has about 70.
+ORDERS_QUERY = (
+    select(
+        func.to_json(_build_row_reference(Order)).label("order"),
+        func.to_json(_build_row_reference(Shop)).label("shop"),
+        _LINES_QUERY.scalar_subquery().label("lines"),
+        User.first_name,
+        User.phone,
     )
+    .join_from(Order, Shop)
+    .join(User, User.id == Order.customer_id)
 )
-ORDERS_QUERY = _ORDERS_WITHOUT_LINES_QUERY.options(selectinload(Order.lines))
-_ORDER_QUERY = (
-    _ORDERS_WITHOUT_LINES_QUERY.join(Order.lines)
-    .options(contains_eager(Order.lines))
-    .where(Order.id == bindparam("order_id"))
-    .order_by(OrderLine.position)
-)
-# After waiting for a lock, PostgreSQL rereads only the locked rows, so the lines are locked too.
-_LOCKED_ORDER_QUERY = _ORDER_QUERY.with_for_update(
-    of=[Order, OrderLine], key_share=True
-).execution_options(populate_existing=True)
+_ORDER_QUERY = ORDERS_QUERY.where(Order.id == bindparam("order_id"))
 
 _BOARD_QUERY = (
     ORDERS_QUERY.where(Order.shop_id == bindparam("shop_id"), Order.closed_at.is_(None))
@@ -82,37 +67,27 @@ _RECORD_BOARD_TIME_STATEMENT = (
 )
 
 
-def build_order_response(order: Order, caller: Caller) -> OrderResponse:
-    response = OrderResponse.model_validate(order)
-    if not (caller.role is Role.MERCHANT and order.is_active):
-        response.customer.phone = None
-    return response
+def _convert_row(row: Row[*tuple[Any, ...]], caller: Caller) -> OrderResponse:
+    customer = {"first_name": row.first_name, "phone": row.phone}
+    values = row.order | {"shop": row.shop, "lines": row.lines, "customer": customer}
+    return build_order_response(values, caller)
 
 
-async def _load_order(
-    session: AsyncSession, query: Select[Order], order_id: UUID, caller: Caller | None
-) -> Order:
-    order = (await session.scalars(query, {"order_id": order_id})).unique().one_or_none()
-    if order is None or (caller and not _can_access_order(caller, order)):
+async def load_order_responses(
+    session: AsyncSession, caller: Caller, query: Select[*tuple[Any, ...]]
+) -> list[OrderResponse]:
+    """Run `query`, which narrows `ORDERS_QUERY` to orders that `caller` may see."""
+    return [_convert_row(row, caller) for row in await session.execute(query)]
+
+
+async def get_order(database: Database, order_id: UUID, caller: Caller) -> OrderResponse:
+    # The most frequent request takes a plain connection, which costs less than a session.
+    async with database.read_engine.connect() as connection:
+        row = (await connection.execute(_ORDER_QUERY, {"order_id": order_id})).first()
+    order = _convert_row(row, caller) if row else None
+    if order is None or not can_access_order(caller, order):
         raise OrderNotFoundError(order_id)
     return order
-
-
-def _can_access_order(caller: Caller, order: Order) -> bool:
-    return (
-        caller.role is Role.OPERATOR
-        or caller.user_id == order.customer_id
-        or caller.shop_id == order.shop_id
-    )
-
-
-async def get_order(session: AsyncSession, order_id: UUID, caller: Caller) -> Order:
-    return await _load_order(session, _ORDER_QUERY, order_id, caller)
-
-
-async def lock_order(session: AsyncSession, order_id: UUID, caller: Caller | None = None) -> Order:
-    """Lock the order until the transaction ends. The server's own work passes no `caller`."""
-    return await _load_order(session, _LOCKED_ORDER_QUERY, order_id, caller)
 
 
 async def list_orders(
@@ -135,10 +110,10 @@ async def list_orders(
         last_key = tuple_(last_time.scalar_subquery(), parameters.cursor)
         query = query.where(tuple_(Order.submitted_at, Order.id) < last_key)
 
-    orders = (await session.scalars(query.limit(parameters.limit + 1))).all()
+    orders = await load_order_responses(session, caller, query.limit(parameters.limit + 1))
     page = orders[: parameters.limit]
     return OrderListResponse(
-        items=[build_order_response(order, caller) for order in page],
+        items=page,
         next_cursor=page[-1].id if len(orders) > len(page) else None,
     )
 
@@ -156,5 +131,5 @@ async def load_board(
             "threshold_time": current_time - BOARD_SEEN_RESOLUTION,
         },
     )
-    orders = await session.scalars(_BOARD_QUERY, {"shop_id": shop_id})
-    return BoardResponse(items=[build_order_response(order, caller) for order in orders])
+    rows = await session.execute(_BOARD_QUERY, {"shop_id": shop_id})
+    return BoardResponse(items=[_convert_row(row, caller) for row in rows])

@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.context import ServerContext
 from auvolant.orders.changes import record_event
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import Order, OrderEventKind, PaymentStatus
-from auvolant.orders.queries import lock_order
 from auvolant.payments.gateway_calls import RETRY_DELAY, release_payment
 
 

@@ -13,8 +13,8 @@ from auvolant.auth.dependencies import (
 from auvolant.auth.sessions import Caller
 from auvolant.dependencies import Context, ReadSession, WriteSession
 from auvolant.orders import acceptance, pickup, placement, queries, transitions
+from auvolant.orders.access import build_order_response
 from auvolant.orders.errors import OrderErrorResponse
-from auvolant.orders.queries import build_order_response
 from auvolant.orders.schemas import (
     AcceptOrderRequest,
     ArrivalResponseRequest,
@@ -50,8 +50,8 @@ router = APIRouter(tags=["orders"])
 
 
 @router.get("/orders/{id}")
-async def get_order(id: UUID, caller: AnyCaller, session: ReadSession) -> OrderResponse:
-    return build_order_response(await queries.get_order(session, id, caller), caller)
+async def get_order(id: UUID, caller: AnyCaller, context: Context) -> OrderResponse:
+    return await queries.get_order(context.database, id, caller)
 
 
 @router.get("/orders")

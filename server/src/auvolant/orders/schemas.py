@@ -168,9 +168,7 @@ class OrderResponse(ApiModel):
     customer: OrderCustomerResponse
     lines: list[OrderLineResponse]
     status: OrderStatus
-    is_active: bool = Field(description="False in a final status and after termination.")
     total_cents: int = Field(description="The sum over `acceptedQty`.")
-    ordered_total_cents: int = Field(description="The sum over `qty`.")
     allow_missing_items: bool
     refuse_reason: str | None
     termination_reason: TerminationReason | None
@@ -180,8 +178,7 @@ class OrderResponse(ApiModel):
     payment_ref: str | None
     car_payment_method: CarPaymentMethod | None
     tendered_cents: int | None
-    change_cents: int | None
-    is_acceptance_pending: bool = Field(description="Staff accepted; the capture is being retried.")
+    pending_acceptance: object = Field(exclude=True)
     capture_decline_reason: DeclineReason | None = Field(description="Why `accept` last failed.")
     is_release_pending: bool = Field(description="The release or refund is being retried.")
 
@@ -203,6 +200,22 @@ class OrderResponse(ApiModel):
     handed_over_at: datetime | None
     terminated_at: datetime | None
     closed_at: datetime | None = Field(description="When `isActive` became false.")
+
+    @computed_field(description="False in a final status and after termination.")
+    def is_active(self) -> bool:
+        return self.closed_at is None
+
+    @computed_field(description="Staff accepted; the capture is being retried.")
+    def is_acceptance_pending(self) -> bool:
+        return self.pending_acceptance is not None
+
+    @computed_field(description="The sum over `qty`.")
+    def ordered_total_cents(self) -> int:
+        return sum(line.unit_price_cents * line.qty for line in self.lines)
+
+    @computed_field(description="The change to bring for `tenderedCents`.")
+    def change_cents(self) -> int | None:
+        return None if self.tendered_cents is None else self.tendered_cents - self.total_cents
 
 
 class OrderListResponse(ApiModel):

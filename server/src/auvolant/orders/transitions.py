@@ -14,13 +14,13 @@ from auvolant.orders.changes import (
     require_status,
 )
 from auvolant.orders.expiry import reset_expiry_count
+from auvolant.orders.locking import lock_order
 from auvolant.orders.models import (
     Order,
     OrderEventKind,
     PaymentStatus,
     TerminationReason,
 )
-from auvolant.orders.queries import lock_order
 from auvolant.orders.release import finish_release, request_release
 from auvolant.orders.schemas import ArriveRequest, HandoverRequest, TerminateOrderRequest
 from auvolant.orders.status import OrderStatus, has_reached_status
