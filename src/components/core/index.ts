@@ -20,6 +20,7 @@ export { NumberPlate } from './NumberPlate';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionCard } from './OptionCard';
 export { PhotoSheet } from './PhotoSheet';
+export { QueryFallbackScreen } from './QueryFallbackScreen';
 export { RingedInitial } from './RingedInitial';
 export { Row, RowGroup, SwitchRow } from './Row';
 export { Screen } from './Screen';

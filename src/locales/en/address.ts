@@ -24,7 +24,6 @@ export const address = {
   errors: {
     missing: 'Enter the shop’s address.',
     notChosen: 'Choose an address from the suggestions.',
-    notFound: 'Address not found. Check the postcode and the town.',
     pinNeeded: 'Place or confirm the pin before saving.',
   },
 };

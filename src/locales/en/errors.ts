@@ -1,6 +1,7 @@
 /** Texts by error code, in alphabetical order: `codes` for a request, `fields` for one field. */
 export const errors = {
   codes: {
+    already_invited: 'This email has a pending invitation to another shop. Revoke that one first.',
     camera_permission_denied: 'Allow camera access in your phone’s settings to take a photo.',
     capture_declined: 'The customer’s bank declined the payment.',
     capture_pending: 'The card payment is still being confirmed.',
@@ -8,6 +9,7 @@ export const errors = {
     catalogue_full: 'A catalogue holds up to 20,000 items and 500 categories.',
     category_not_empty: 'This category now has items. Choose what happens to them.',
     conflict: 'This has changed in the meantime. Refresh and try again.',
+    email_not_sent: 'The email could not be sent. Check the address and try again.',
     email_taken: 'An account already uses this email.',
     empty_spreadsheet: 'This file has no products.',
     export_too_large: 'This period has too many sales for one file. Export it week by week.',
@@ -25,6 +27,7 @@ export const errors = {
     shop_closed: 'This shop has just stopped taking orders.',
     spreadsheet_too_large:
       'This workbook is too large. Keep only the sheet of products, or save it as CSV.',
+    team_full: 'This shop has reached its limit of staff and invitations.',
     too_many_open_orders: 'You have too many orders in progress. Collect or cancel one first.',
     too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
     too_many_rows: 'This file has more than 20,000 rows.',
@@ -35,6 +38,7 @@ export const errors = {
     vehicle_limit_reached: 'Delete a vehicle before adding another.',
   },
   fields: {
+    address_not_found: 'Address not found. Check the postcode and the town.',
     below_minimum_amount: 'This amount is too small for a card payment.',
     card_unavailable: 'Card payment is not available. You can pay at the car.',
     email_taken: 'An account already uses this email.',
@@ -52,6 +56,7 @@ export const errors = {
     pickup_in_past: 'This pickup time has passed. Choose another.',
     pickup_not_today: 'Choose a pickup time today.',
     pickup_outside_hours: 'The shop is closed at this pickup time. Choose another.',
+    pickup_too_far: 'Choose a spot within 500 m of the shop.',
     plate_taken: 'You have already saved this vehicle.',
     string_too_long: 'This text is too long.',
     string_too_short: 'This text is too short.',

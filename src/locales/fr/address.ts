@@ -27,7 +27,6 @@ export const address: typeof english = {
   errors: {
     missing: 'Saisissez l’adresse du commerce.',
     notChosen: 'Choisissez une adresse parmi les suggestions.',
-    notFound: 'Adresse introuvable. Vérifiez le code postal et la ville.',
     pinNeeded: 'Placez ou confirmez le repère avant d’enregistrer.',
   },
 };

@@ -2,8 +2,7 @@ import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
   title: 'Partenaires',
-  shopCount_one: '{{count}} commerce',
-  shopCount_other: '{{count}} commerces',
+  subtitle: 'Les commerces et leurs équipes',
   search: 'Rechercher un nom, une adresse',
   add: 'Ajouter un commerce',
   filters: { all: 'Tous', active: 'Actifs', suspended: 'Suspendus' },
@@ -12,7 +11,8 @@ export const admin: typeof english = {
   steps: { staff: 'équipe', hours: 'horaires', items: 'articles' },
   empty: {
     title: 'Aucun commerce partenaire',
-    message: 'Ajoutez le premier commerce, puis invitez son équipe.',
+    message: 'Ajoutez un commerce, puis invitez son équipe.',
+    action: 'Ajouter le premier commerce',
   },
   noMatch: {
     title: 'Aucun commerce trouvé',
@@ -31,9 +31,7 @@ export const admin: typeof english = {
   },
   detail: {
     title: 'Commerce partenaire',
-    edit: 'Modifier le commerce',
     partnerSince: 'Partenaire depuis le {{date}}',
-    setupTitle: 'Pas encore prêt à vendre',
     inviteFirst: 'Invitez son équipe\u00A0: elle indiquera les horaires et ajoutera les articles.',
     staffCompletes: 'Son équipe voit les étapes restantes en se connectant.',
   },
@@ -47,13 +45,15 @@ export const admin: typeof english = {
     sent: 'Invitation envoyée',
     call: 'Appeler le {{phone}}',
     remove: 'Retirer de l’équipe',
+    removeNamed: 'Retirer {{name}}',
+    removeTitle: 'Retirer {{name}}\u00A0?',
     removeHelp: 'Son compte est fermé et tous ses appareils sont aussitôt déconnectés.',
     removed: '{{name}} ne fait plus partie de l’équipe',
   },
   invitations: {
     title: 'Invitations',
-    pending: 'En attente',
-    expired: 'Expirée',
+    sheetTitle: 'Invitation',
+    expired: 'Expirée. Touchez pour la renvoyer.',
     sentOn: 'Envoyée le {{date}}',
     resend: 'Renvoyer l’invitation',
     revoke: 'Annuler l’invitation',
@@ -62,6 +62,7 @@ export const admin: typeof english = {
   },
   suspension: {
     suspend: 'Suspendre le commerce',
+    confirm: 'Suspendre',
     suspendTitle: 'Suspendre {{name}}\u00A0?',
     suspendMessage:
       'Les clients ne le verront plus. Ses commandes en cours pourront être terminées.',

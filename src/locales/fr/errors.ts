@@ -2,6 +2,8 @@ import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
   codes: {
+    already_invited:
+      'Cette adresse a déjà une invitation pour un autre commerce. Annulez-la d’abord.',
     camera_permission_denied:
       'Autorisez l’appareil photo dans les réglages du téléphone pour prendre une photo.',
     capture_declined: 'La banque du client a refusé le paiement.',
@@ -12,6 +14,7 @@ export const errors: typeof english = {
     category_not_empty:
       'Cette catégorie contient maintenant des articles. Choisissez quoi en faire.',
     conflict: 'Cet élément a changé entre-temps. Actualisez, puis réessayez.',
+    email_not_sent: 'L’e-mail n’a pas pu être envoyé. Vérifiez l’adresse et réessayez.',
     email_taken: 'Un compte utilise déjà cet e-mail.',
     empty_spreadsheet: 'Ce fichier ne contient aucun produit.',
     export_too_large: 'Trop de ventes pour un seul fichier. Exportez semaine par semaine.',
@@ -29,6 +32,7 @@ export const errors: typeof english = {
     shop_closed: 'Ce commerce vient de fermer les commandes.',
     spreadsheet_too_large:
       'Ce classeur est trop lourd. Ne gardez que la feuille des produits, ou enregistrez-le en CSV.',
+    team_full: 'Ce commerce a atteint sa limite de membres et d’invitations.',
     too_many_open_orders:
       'Vous avez trop de commandes en cours. Retirez-en ou annulez-en une d’abord.',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
@@ -41,6 +45,7 @@ export const errors: typeof english = {
     vehicle_limit_reached: 'Supprimez un véhicule avant d’en ajouter un autre.',
   },
   fields: {
+    address_not_found: 'Adresse introuvable. Vérifiez le code postal et la ville.',
     below_minimum_amount: 'Ce montant est trop faible pour un paiement par carte.',
     card_unavailable: 'Le paiement par carte est indisponible. Vous pouvez payer à la voiture.',
     email_taken: 'Un compte utilise déjà cet e-mail.',
@@ -58,6 +63,7 @@ export const errors: typeof english = {
     pickup_in_past: 'Cette heure de retrait est passée. Choisissez-en une autre.',
     pickup_not_today: 'Choisissez une heure de retrait aujourd’hui.',
     pickup_outside_hours: 'Le commerce est fermé à cette heure. Choisissez-en une autre.',
+    pickup_too_far: 'Choisissez un emplacement à moins de 500\u00A0m du commerce.',
     plate_taken: 'Vous avez déjà enregistré ce véhicule.',
     string_too_long: 'Ce texte est trop long.',
     string_too_short: 'Ce texte est trop court.',

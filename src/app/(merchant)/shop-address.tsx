@@ -1,0 +1,1 @@
+export { ShopAddressScreen as default } from '@/components/settings/ShopAddressScreen';

@@ -1,0 +1,1 @@
+export { StoppingPointScreen as default } from '@/components/settings/StoppingPointScreen';

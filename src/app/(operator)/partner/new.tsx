@@ -1,0 +1,1 @@
+export { NewShopScreen as default } from '@/components/admin/NewShopScreen';

@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ShopAddressScreen } from '@/components/settings/ShopAddressScreen';
+import { StoppingPointScreen } from '@/components/settings/StoppingPointScreen';
+import { buildAddressMatch } from '@test/factories/partner';
+import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { buildErrorResponse, mockApi } from '@test/support/mockApi';
+import { renderApp } from '@test/support/render';
+
+import { mockShop } from './mockShop';
+
+async function placeStoppingPoint() {
+  const map = await screen.findByLabelText('Map of the stopping point');
+  fireEvent(map, 'pressPoint', { lat: 48.8545, lng: 2.371 });
+}
+
+test('saves a new address with its position', async () => {
+  const updateRequest = mockShop();
+  const { label, lat, lng } = buildAddressMatch();
+  mockApi('GET /addresses', { items: [buildAddressMatch()] });
+  await renderApp(<ShopAddressScreen />, { role: 'merchant' });
+
+  fireEvent.changeText(await screen.findByLabelText('Address'), '8 rue de lappe');
+  await pressControl(label);
+  await pressControl('Save');
+
+  await waitForRequestBody(updateRequest, { address: label, lat, lng });
+});
+
+test('saves the stopping point with its instructions', async () => {
+  const updateRequest = mockShop();
+  await renderApp(<StoppingPointScreen />, { role: 'merchant' });
+
+  await placeStoppingPoint();
+  fireEvent.changeText(screen.getByLabelText('Pickup instructions'), 'Side door');
+  await pressControl('Save');
+
+  const body = { pickupInstructions: 'Side door', pickupLat: 48.8545, pickupLng: 2.371 };
+  await waitForRequestBody(updateRequest, body);
+});
+
+test('returns the stopping point to the door', async () => {
+  const updateRequest = mockShop({ pickupLat: 48.8545, pickupLng: 2.371 });
+  await renderApp(<StoppingPointScreen />, { role: 'merchant' });
+
+  await pressControl('Use the shop’s door');
+  await pressControl('Save');
+
+  const body = { pickupInstructions: '', pickupLat: null, pickupLng: null };
+  await waitForRequestBody(updateRequest, body);
+});
+
+test('shows that a stopping point is too far', async () => {
+  mockShop();
+  const fields = [{ field: 'pickupLat', code: 'pickup_too_far' }];
+  mockApi('PATCH /shops/shop-1', buildErrorResponse(422, 'validation_error', { fields }));
+  await renderApp(<StoppingPointScreen />, { role: 'merchant' });
+
+  await placeStoppingPoint();
+  await pressControl('Save');
+
+  expect(await screen.findByText(/within 500 m of the shop/)).toBeOnTheScreen();
+});

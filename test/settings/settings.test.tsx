@@ -1,0 +1,148 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { buildCatalogue } from '@test/factories/catalogue';
+import { buildShop } from '@test/factories/shop';
+import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
+import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
+import { getCurrentLocation, renderApp } from '@test/support/render';
+
+import { mockShop } from './mockShop';
+
+function renderSettings(adapters = createFakeAdapters()) {
+  return renderApp(<SettingsScreen />, { role: 'merchant', adapters });
+}
+
+test('switches orders off', async () => {
+  const updateRequest = mockShop();
+  await renderSettings();
+
+  await pressControl('Open for orders', 'switch');
+
+  await waitForRequestBody(updateRequest, { acceptingOrders: false });
+  expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
+});
+
+test('keeps the switch on when the server does not answer', async () => {
+  mockShop();
+  mockApi('PATCH /shops/shop-1', NO_CONNECTION);
+  await renderSettings();
+
+  await pressControl('Open for orders', 'switch');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('pauses orders in one tap', async () => {
+  const updateRequest = mockShop();
+  await renderSettings();
+
+  await pressControl('Pause for 30 min');
+
+  await waitForRequestBody(updateRequest, { pauseMinutes: 30 });
+});
+
+test('resumes a paused shop', async () => {
+  const pausedUntil = '2027-01-10T11:30:00Z';
+  const updateRequest = mockShop({ isOpen: false, closedReason: 'paused', pausedUntil });
+  await renderSettings();
+
+  expect(await screen.findByText('Paused until 12:30')).toBeOnTheScreen();
+  await pressControl('Resume');
+
+  await waitForRequestBody(updateRequest, { pauseMinutes: null });
+});
+
+test('says why the shop switched itself off', async () => {
+  mockShop({ acceptingOrders: false, isOpen: false, pauseReason: 'expired_orders' });
+  await renderSettings();
+
+  expect(await screen.findByText(/three unanswered orders/)).toBeOnTheScreen();
+});
+
+test('shows the reason of a suspension', async () => {
+  mockShop({ status: 'suspended', suspensionReason: 'Roadworks', isOpen: false });
+  await renderSettings();
+
+  expect(await screen.findByText(/Reason: Roadworks/)).toBeOnTheScreen();
+});
+
+test('leads a new shop to its missing hours', async () => {
+  mockShop({ hours: [] });
+  mockApi('GET /shops/shop-1/catalogue', buildCatalogue([]));
+  await renderSettings();
+
+  expect(await screen.findByText('2 steps before your first order')).toBeOnTheScreen();
+  await pressControl('Set your opening hours');
+
+  expect(getCurrentLocation().pathname).toBe('/shop-hours');
+});
+
+test('saves the preparation time', async () => {
+  mockShop();
+  await renderSettings();
+
+  await pressControl('Preparation time, 10 min');
+  await pressControl('20 min', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Preparation time, 20 min' })).toBeOnTheScreen();
+});
+
+test('removes the open order limit', async () => {
+  const updateRequest = mockShop({ maxOpenOrders: 5 });
+  await renderSettings();
+
+  await pressControl('Open order limit, 5 orders');
+  await pressControl('No limit', 'radio');
+
+  await waitForRequestBody(updateRequest, { maxOpenOrders: null });
+});
+
+test('clears the phone when its field is emptied', async () => {
+  const updateRequest = mockShop();
+  await renderSettings();
+
+  await pressControl(/^Phone/);
+  fireEvent.changeText(await screen.findByLabelText('Shop phone (optional)'), '');
+  await pressControl('Save');
+
+  await waitForRequestBody(updateRequest, { phone: null });
+});
+
+test('does not send an invalid phone', async () => {
+  const updateRequest = mockShop();
+  await renderSettings();
+
+  await pressControl(/^Phone/);
+  fireEvent.changeText(await screen.findByLabelText('Shop phone (optional)'), '0123');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/phone number/);
+  expect(updateRequest).not.toHaveBeenCalled();
+});
+
+test('uploads the chosen cover photo', async () => {
+  mockShop();
+  const photo = buildPickedFile('front.jpg');
+  const uploadRequest = mockApi('PUT /shops/shop-1/photos/cover', buildShop());
+  const adapters = createFakeAdapters();
+  adapters.filePicker.pickImage.mockResolvedValue(photo);
+  await renderSettings(adapters);
+
+  await pressControl('Cover photo');
+  await pressControl('Take a photo');
+
+  await waitForRequestBody(uploadRequest, photo.formData);
+});
+
+test('still offers the account when the shop does not load', async () => {
+  mockApi('GET /shops/shop-1', NO_CONNECTION);
+  await renderSettings();
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  await pressControl('My account');
+
+  expect(getCurrentLocation().pathname).toBe('/account');
+});
