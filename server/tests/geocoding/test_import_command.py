@@ -84,6 +84,12 @@ async def test_invalid_row_names_its_line_and_imports_nothing(run_import, path, 
     assert await list_latitudes(session) == []
 
 
+async def test_postcode_with_thousands_separator_is_refused(run_import, path):
+    rows = ["a;1;;Rue Haute;75 011;75111;Paris;2.37;48.85"]
+
+    assert "code_postal='75 011'" in (await run_import(write_address_file(path, rows))).output
+
+
 async def test_file_of_another_format_names_missing_columns(run_import, path):
     path.write_text("name,address\nMaison Garnier,12 rue de la Roquette\n")
 

@@ -3,6 +3,7 @@
 import csv
 import gzip
 import io
+import re
 import zlib
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -13,8 +14,9 @@ from auvolant.geocoding.text import normalise_suffix
 REQUIRED_COLUMNS = (
     "numero", "rep", "nom_voie", "code_postal", "code_insee", "nom_commune", "lat", "lon",
 )  # fmt: skip
-# The number that the files give to a locality without house numbers.
-MAX_HOUSE_NUMBER = 99_999
+# A spreadsheet drops the leading zero of departments 01 to 09. Corsica's are 2A and 2B.
+_CODE_PATTERN = re.compile(r"[0-9]{4,5}|2[AB][0-9]{3}")
+_HOUSE_NUMBER_PATTERN = re.compile(r"[0-9]{1,5}")
 
 
 class AddressFileError(Exception):
@@ -39,9 +41,8 @@ def read_address_rows(file: BinaryIO, *, is_gzipped: bool) -> Iterator[AddressRo
     text = io.TextIOWrapper(content, encoding="utf-8-sig", newline="")
     reader = csv.DictReader(text, delimiter=";", restval="")
     try:
-        missing_columns = [
-            name for name in REQUIRED_COLUMNS if name not in (reader.fieldnames or [])
-        ]
+        reader.fieldnames = [name.strip().lower() for name in reader.fieldnames or []]
+        missing_columns = [name for name in REQUIRED_COLUMNS if name not in reader.fieldnames]
         if missing_columns:
             raise AddressFileError(
                 f"line 1 lacks the columns {', '.join(missing_columns)}; expected the "
@@ -56,28 +57,33 @@ def read_address_rows(file: BinaryIO, *, is_gzipped: bool) -> Iterator[AddressRo
 
 
 def _parse_row(fields: dict[str, str]) -> AddressRow | None:
-    values = {name: fields[name].strip() for name in REQUIRED_COLUMNS}
+    values = {name: " ".join(fields[name].split()) for name in REQUIRED_COLUMNS}
     if not all(value for name, value in values.items() if name != "rep"):
         return None
     return AddressRow(
-        # A spreadsheet drops the leading zero of departments 01 to 09.
-        town_code=values["code_insee"].zfill(5),
+        town_code=_read_digits(values, "code_insee", _CODE_PATTERN).zfill(5),
         town_name=values["nom_commune"],
-        postcode=values["code_postal"].zfill(5),
+        postcode=_read_digits(values, "code_postal", _CODE_PATTERN).zfill(5),
         street_name=values["nom_voie"],
-        number=int(_parse_number(values, "numero", 0, MAX_HOUSE_NUMBER)),
+        number=int(_read_digits(values, "numero", _HOUSE_NUMBER_PATTERN)),
         suffix=normalise_suffix(values["rep"]),
-        lat=_parse_number(values, "lat", -90, 90),
-        lng=_parse_number(values, "lon", -180, 180),
+        lat=_parse_degrees(values, "lat", 90),
+        lng=_parse_degrees(values, "lon", 180),
     )
 
 
-def _parse_number(values: dict[str, str], column: str, minimum: int, maximum: int) -> float:
-    message = f"{column}={values[column]!r}, expected a number from {minimum} to {maximum}"
+def _read_digits(values: dict[str, str], column: str, pattern: re.Pattern[str]) -> str:
+    if not pattern.fullmatch(values[column]):
+        raise ValueError(f"{column}={values[column]!r}, expected up to 5 digits with no separator")
+    return values[column]
+
+
+def _parse_degrees(values: dict[str, str], column: str, limit: int) -> float:
+    message = f"{column}={values[column]!r}, expected degrees from -{limit} to {limit}"
     try:
-        number = float(values[column].replace(",", "."))
+        degrees = float(values[column].replace(",", "."))
     except ValueError:
         raise ValueError(message) from None
-    if not minimum <= number <= maximum:
+    if not -limit <= degrees <= limit:
         raise ValueError(message)
-    return number
+    return degrees
