@@ -22,6 +22,8 @@ interface RequestOptions {
   account?: Account;
   body?: object;
   headers?: Record<string, string>;
+  /** Defaults to the main server. */
+  apiUrl?: string;
 }
 
 interface TestItem {
@@ -44,10 +46,10 @@ const ALL_HOURS = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '00:00', clos
 /** `route` is a method and a path, such as `POST /dev/clock/advance`. Throws unless it succeeds. */
 export async function callApi<Result = unknown>(
   route: string,
-  { account, body, headers }: RequestOptions = {},
+  { account, body, headers, apiUrl = API_URL }: RequestOptions = {},
 ): Promise<Result> {
   const [method, path] = route.split(' ');
-  const response = await fetch(`${API_URL}${path}`, {
+  const response = await fetch(`${apiUrl}${path}`, {
     method,
     body: body && JSON.stringify(body),
     headers: {
@@ -69,20 +71,30 @@ export function createEmailAddress(): string {
 }
 
 /** Returns the one-time code of the last email to `recipient`, or undefined before there is one. */
-export async function getEmailedCode(recipient: string): Promise<string | undefined> {
-  const emails = await callApi<Email[]>('GET /dev/emails');
+export async function getEmailedCode(
+  recipient: string,
+  apiUrl?: string,
+): Promise<string | undefined> {
+  const emails = await callApi<Email[]>('GET /dev/emails', { apiUrl });
   return emails.findLast((email) => email.to === recipient)?.text.match(/\b\d{8}\b/)?.[0];
 }
 
-async function authenticate(route: string, body: { password: string }): Promise<Account> {
-  return { ...(await callApi<Schemas['AuthResponse']>(route, { body })), password: body.password };
+async function authenticate(
+  route: string,
+  body: { password: string },
+  apiUrl?: string,
+): Promise<Account> {
+  return {
+    ...(await callApi<Schemas['AuthResponse']>(route, { body, apiUrl })),
+    password: body.password,
+  };
 }
 
 /** Signs in as the first account of server/dev/accounts.json that has `role`. */
-export function signInSeededAccount(role: Schemas['Role']): Promise<Account> {
+export function signInSeededAccount(role: Schemas['Role'], apiUrl?: string): Promise<Account> {
   const { email, password } = seededAccounts.find((account) => account.role === role)!;
   const credentials = { email, password };
-  return authenticate('POST /auth/signin', credentials);
+  return authenticate('POST /auth/signin', credentials, apiUrl);
 }
 
 function buildSignUpRequest(firstName: string, lastName: string): Schemas['SignUpRequest'] {
@@ -95,8 +107,8 @@ function buildSignUpRequest(firstName: string, lastName: string): Schemas['SignU
   };
 }
 
-export function createCustomer(firstName = 'Camille'): Promise<Account> {
-  return authenticate('POST /auth/signup', buildSignUpRequest(firstName, 'Martin'));
+export function createCustomer(firstName = 'Camille', apiUrl?: string): Promise<Account> {
+  return authenticate('POST /auth/signup', buildSignUpRequest(firstName, 'Martin'), apiUrl);
 }
 
 async function createMerchant(operator: Account, shopId: string): Promise<Account> {

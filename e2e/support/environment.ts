@@ -5,6 +5,8 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const API_PORT = process.env.E2E_API_PORT ?? '8090';
 export const APP_PORT = process.env.E2E_APP_PORT ?? '8091';
+/** The second server that `emptyServer` starts. */
+export const EMPTY_API_PORT = String(Number(API_PORT) + 2);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 

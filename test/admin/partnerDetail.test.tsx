@@ -12,9 +12,12 @@ function mockPartner(overrides: Partial<PartnerDetail> = {}) {
   mockApi('GET /admin/shops/shop-1', buildPartner(overrides));
 }
 
-async function renderPartner(overrides: Partial<PartnerDetail> = {}, element = <PartnerScreen />) {
+async function renderPartner(
+  overrides: Partial<PartnerDetail> = {},
+  element = <PartnerScreen shopId="shop-1" />,
+) {
   mockPartner(overrides);
-  await renderApp(element, { role: 'operator', params: { id: 'shop-1' } });
+  await renderApp(element, { role: 'operator' });
   await screen.findByText('Maison Garnier');
 }
 
@@ -111,7 +114,10 @@ test('reactivates a suspended shop', async () => {
 });
 
 test('renaming a shop keeps its position and its own category', async () => {
-  await renderPartner({ category: 'Torréfacteur', phone: null }, <EditShopScreen />);
+  await renderPartner(
+    { category: 'Torréfacteur', phone: null },
+    <EditShopScreen shopId="shop-1" />,
+  );
   const updateRequest = mockApi('PATCH /shops/shop-1', buildPartner());
 
   fireEvent.changeText(screen.getByLabelText('Shop name'), 'Chez Louis');

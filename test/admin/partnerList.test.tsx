@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PartnersScreen } from '@/components/admin/PartnersScreen';
 import { buildPartner, buildPartnerPage } from '@test/factories/partner';
 import { pressControl } from '@test/support/controls';
+import { layOutLists } from '@test/support/layOutLists';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
@@ -23,6 +24,9 @@ test('offers to add the first shop', async () => {
 test('shows each shop’s status and what it lacks', async () => {
   const partner = buildPartner({ status: 'suspended', hours: [], hasItems: false });
   await renderPartners(buildPartnerPage([partner]));
+
+  await screen.findByRole('tab', { name: /^All.*1/ });
+  await layOutLists();
 
   const name = /^Maison Garnier, Suspended, .*Missing: hours, items$/;
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

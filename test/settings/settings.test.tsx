@@ -119,7 +119,7 @@ test('does not send an invalid phone', async () => {
   fireEvent.changeText(await screen.findByLabelText('Shop phone (optional)'), '0123');
   await pressControl('Save');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/phone number/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a valid number/);
   expect(updateRequest).not.toHaveBeenCalled();
 });
 

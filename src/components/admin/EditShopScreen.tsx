@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,10 +35,9 @@ function EditShopForm({ shop }: { shop: Shop }): ReactElement {
   );
 }
 
-export function EditShopScreen(): ReactElement {
+export function EditShopScreen({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation('admin');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = usePartner(id);
+  const query = usePartner(shopId);
   if (query.data) return <EditShopForm shop={query.data} />;
   return (
     <QueryFallbackScreen glow query={query} header={<DetailHeader title={t('form.editTitle')} />} />

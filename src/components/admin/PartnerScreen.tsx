@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,10 +41,9 @@ function SetupBanner({ partner }: { partner: PartnerDetail }): ReactElement | nu
   );
 }
 
-export function PartnerScreen(): ReactElement {
+export function PartnerScreen({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation('admin');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = usePartner(id);
+  const query = usePartner(shopId);
   const { data: partner, refetch } = query;
   const isOffline = !useIsOnline() || isNoConnectionError(query.error);
   const [isInviting, setIsInviting] = useState(false);
@@ -58,7 +57,7 @@ export function PartnerScreen(): ReactElement {
     <IconButton
       icon="edit"
       label={t('form.editTitle')}
-      onPress={() => router.push(`/partner/${id}/edit`)}
+      onPress={() => router.push(`/partner/${shopId}/edit`)}
     />
   );
   return (
@@ -79,7 +78,7 @@ export function PartnerScreen(): ReactElement {
       {partner.staff.length > 0 && (
         <RowGroup title={t('staff.title')}>
           {partner.staff.map((member) => (
-            <StaffMemberRow key={member.id} shopId={id} member={member} />
+            <StaffMemberRow key={member.id} shopId={shopId} member={member} />
           ))}
         </RowGroup>
       )}
@@ -91,7 +90,7 @@ export function PartnerScreen(): ReactElement {
         </RowGroup>
       )}
       <SuspensionButton partner={partner} />
-      <InviteSheet shopId={id} visible={isInviting} onClose={() => setIsInviting(false)} />
+      <InviteSheet shopId={shopId} visible={isInviting} onClose={() => setIsInviting(false)} />
     </Screen>
   );
 }
