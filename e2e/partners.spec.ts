@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+import { clickButton, fillFields, submitSignIn } from './support/accountForms';
 import {
   type Account,
   callApi,
@@ -20,15 +21,12 @@ const MERCHANT_EMAIL = 'helene@example.com';
 
 async function signIn(server: EmptyServer, { user, password }: Account): Promise<Page> {
   const page = await server.openApp();
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await page.getByLabel('Email').fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByLabel('Password', { exact: true }).press('Enter');
+  await submitSignIn(page, user.email, password);
   return page;
 }
 
 async function fillShopForm(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add a shop' }).click();
+  await clickButton(page, 'Add a shop');
   await page.getByLabel('Shop name').fill(SHOP_NAME);
   await page.getByLabel('Address', { exact: true }).fill('8 rue de lappe 75011');
   await page.getByRole('button', { name: '8 rue de Lappe, 75011 Paris' }).click();
@@ -36,15 +34,17 @@ async function fillShopForm(page: Page): Promise<void> {
 }
 
 async function joinShop(page: Page, code: string): Promise<void> {
-  await page.getByRole('button', { name: 'I have an invitation' }).click();
-  await page.getByLabel('Email').fill(MERCHANT_EMAIL);
-  await page.getByLabel('Invitation code').fill(code);
-  await page.getByLabel('Last name').fill('Roux');
-  await page.getByLabel('First name').fill('Hélène');
-  await page.getByLabel('Phone').fill('06 39 98 00 01');
-  await page.getByLabel('Password', { exact: true }).fill('motdepasse1');
-  await page.getByLabel('Confirm password').fill('motdepasse1');
-  await page.getByRole('button', { name: 'Join the shop' }).click();
+  await clickButton(page, 'I have an invitation');
+  await fillFields(page, {
+    Email: MERCHANT_EMAIL,
+    'Invitation code': code,
+    'Last name': 'Roux',
+    'First name': 'Hélène',
+    Phone: '06 39 98 00 01',
+    Password: 'motdepasse1',
+    'Confirm password': 'motdepasse1',
+  });
+  await clickButton(page, 'Join the shop');
 }
 
 test('acceptance check 3: a new shop is on the customer map at its geocoded position', async ({
@@ -67,7 +67,7 @@ test('acceptance check 3: a new shop is on the customer map at its geocoded posi
   const operatorPage = await signIn(emptyServer, operator);
   await fillShopForm(operatorPage);
   await expect(operatorPage.getByText('Exact address')).toBeVisible();
-  await operatorPage.getByRole('button', { name: 'Create shop' }).click();
+  await clickButton(operatorPage, 'Create shop');
   await expect(operatorPage.getByRole('heading', { name: SHOP_NAME })).toBeVisible();
 
   const customerPage = await signIn(emptyServer, await createCustomer('Camille', apiUrl));
@@ -94,32 +94,32 @@ test('from a database with only an operator, an invited merchant’s first item 
     const page = await signIn(emptyServer, await signInSeededAccount('operator', apiUrl));
     await expect(page.getByText('No partner shops yet')).toBeVisible();
     await fillShopForm(page);
-    await page.getByRole('button', { name: 'The pin is correct' }).click();
-    await page.getByRole('button', { name: 'Create shop' }).click();
-    await page.getByRole('button', { name: 'Invite staff' }).click();
+    await clickButton(page, 'The pin is correct');
+    await clickButton(page, 'Create shop');
+    await clickButton(page, 'Invite staff');
     await page.getByLabel('Email').fill(MERCHANT_EMAIL);
-    await page.getByRole('button', { name: 'Send invitation' }).click();
+    await clickButton(page, 'Send invitation');
     await expect(page.getByRole('button', { name: MERCHANT_EMAIL })).toBeVisible();
   });
 
   await test.step('the merchant joins, sets the hours and adds an item', async () => {
     const page = await emptyServer.openApp();
     await joinShop(page, (await getEmailedCode(MERCHANT_EMAIL, apiUrl))!);
-    await page.getByRole('button', { name: 'Set your opening hours' }).click();
-    await page.getByRole('button', { name: 'Monday, Closed' }).click();
+    await clickButton(page, 'Set your opening hours');
+    await clickButton(page, 'Monday, Closed');
     await page.getByRole('switch', { name: 'Open on this day' }).click();
     await page.getByRole('checkbox', { name: 'Open 24 hours' }).click();
     await page.getByRole('checkbox', { name: 'Every day' }).click();
-    await page.getByRole('button', { name: 'Done' }).click();
-    await page.getByRole('button', { name: 'Save' }).click();
-    await page.getByRole('button', { name: 'Add your first item' }).click();
-    await page.getByRole('button', { name: 'Add my first item' }).click();
+    await clickButton(page, 'Done');
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Add your first item');
+    await clickButton(page, 'Add my first item');
     await page.getByLabel('Name', { exact: true }).fill('Baguette tradition');
     await page.getByLabel('Price', { exact: true }).fill('1,30');
-    await page.getByRole('button', { name: 'New category' }).click();
+    await clickButton(page, 'New category');
     await page.getByLabel('Category name').fill('Pains');
-    await page.getByRole('button', { name: 'Create the category' }).click();
-    await page.getByRole('button', { name: 'Add to the catalogue' }).click();
+    await clickButton(page, 'Create the category');
+    await clickButton(page, 'Add to the catalogue');
     await expect(page.getByRole('switch', { name: 'Available: Baguette tradition' })).toBeVisible();
   });
 

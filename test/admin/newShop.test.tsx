@@ -6,6 +6,7 @@ import { buildAddressMatch } from '@test/factories/partner';
 import { buildShop } from '@test/factories/shop';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
+import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
@@ -31,14 +32,14 @@ async function fillForm(match: AddressMatch | null, adapters = createFakeAdapter
   fireEvent.changeText(screen.getByLabelText('Shop name'), 'Chez Louis');
   fireEvent.changeText(screen.getByLabelText('Address'), '8 rue de lappe 75011');
   await pressControl('Cheese', 'radio');
-  if (match) await pressControl(match.label);
+  if (match) await pressButton(match.label);
   return createRequest;
 }
 
 test('creates a shop at an exact match and opens it', async () => {
   const createRequest = await fillForm(EXACT_MATCH);
 
-  await pressControl('Create shop');
+  await pressButton('Create shop');
 
   await waitForRequestBody(createRequest, buildExpectedBody(EXACT_MATCH));
   await waitFor(() => expect(getCurrentLocation().pathname).toBe('/partner/shop-1'));
@@ -47,7 +48,7 @@ test('creates a shop at an exact match and opens it', async () => {
 test('does not save a town-level match before the pin is confirmed', async () => {
   const createRequest = await fillForm(TOWN_MATCH);
 
-  await pressControl('Create shop');
+  await pressButton('Create shop');
 
   expect(await screen.findByText('Place or confirm the pin before saving.')).toBeOnTheScreen();
   expect(createRequest).not.toHaveBeenCalled();
@@ -58,7 +59,7 @@ test('saves a town-level match at the placed pin', async () => {
   const pin = { lat: 48.86, lng: 2.38 };
 
   fireEvent(screen.getByLabelText('Map of the shop’s position'), 'pressPoint', pin);
-  await pressControl('Create shop');
+  await pressButton('Create shop');
 
   await waitForRequestBody(createRequest, buildExpectedBody(pin));
 });
@@ -68,8 +69,8 @@ test('saves a confirmed town-level match on a device without a map', async () =>
   adapters.map.isAvailable = false;
   const createRequest = await fillForm(TOWN_MATCH, adapters);
 
-  await pressControl('The pin is correct');
-  await pressControl('Create shop');
+  await pressButton('The pin is correct');
+  await pressButton('Create shop');
 
   await waitForRequestBody(createRequest, buildExpectedBody(TOWN_MATCH));
 });
@@ -78,7 +79,7 @@ test('drops the pin when the address is edited', async () => {
   const createRequest = await fillForm(EXACT_MATCH);
 
   fireEvent.changeText(screen.getByLabelText('Address'), '9 Rue de Lappe, 75011 Paris');
-  await pressControl('Create shop');
+  await pressButton('Create shop');
 
   expect(await screen.findByText('Choose an address from the suggestions.')).toBeOnTheScreen();
   expect(createRequest).not.toHaveBeenCalled();
@@ -87,7 +88,7 @@ test('drops the pin when the address is edited', async () => {
 test('reports an address with no match', async () => {
   const createRequest = await fillForm(null);
 
-  await pressControl('Create shop');
+  await pressButton('Create shop');
 
   expect(await screen.findByText(/^Address not found/)).toBeOnTheScreen();
   expect(createRequest).not.toHaveBeenCalled();

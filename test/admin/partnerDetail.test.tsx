@@ -4,7 +4,8 @@ import type { PartnerDetail } from '@/apis/partners';
 import { EditShopScreen } from '@/components/admin/EditShopScreen';
 import { PartnerScreen } from '@/components/admin/PartnerScreen';
 import { buildInvitation, buildPartner } from '@test/factories/partner';
-import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { waitForRequestBody } from '@test/support/controls';
+import { pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
@@ -22,9 +23,9 @@ async function renderPartner(
 }
 
 async function inviteStaff(email: string) {
-  await pressControl('Invite staff');
+  await pressButton('Invite staff');
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await pressControl('Send invitation');
+  await pressButton('Send invitation');
 }
 
 test('lists an invitation once it is sent', async () => {
@@ -56,7 +57,7 @@ test('resends an expired invitation', async () => {
   const resendRequest = mockApi('POST /admin/invitations/invitation-1/resend');
 
   fireEvent.press(screen.getByText('Expired. Tap to resend.'));
-  await pressControl('Resend invitation');
+  await pressButton('Resend invitation');
 
   await waitFor(() => expect(resendRequest).toHaveBeenCalledTimes(1));
 });
@@ -66,8 +67,8 @@ test('revokes an invitation', async () => {
   mockApi('DELETE /admin/invitations/invitation-1');
   mockPartner({ invitations: [] });
 
-  await pressControl('nadia@example.com');
-  await pressControl('Revoke invitation');
+  await pressButton('nadia@example.com');
+  await pressButton('Revoke invitation');
 
   await waitFor(() => expect(screen.queryByText('Invitations')).not.toBeOnTheScreen());
 });
@@ -77,8 +78,8 @@ test('removes a staff member after a confirmation', async () => {
   mockApi('DELETE /admin/shops/shop-1/staff/merchant-1');
   mockPartner({ staff: [], staffCount: 0 });
 
-  await pressControl('Remove Louis Garnier');
-  await pressControl('Remove from the shop');
+  await pressButton('Remove Louis Garnier');
+  await pressButton('Remove from the shop');
 
   expect(await screen.findByText('Missing: staff')).toBeOnTheScreen();
 });
@@ -86,8 +87,8 @@ test('removes a staff member after a confirmation', async () => {
 test('does not suspend a shop without a reason', async () => {
   await renderPartner();
 
-  await pressControl('Suspend shop');
-  await pressControl('Suspend');
+  await pressButton('Suspend shop');
+  await pressButton('Suspend');
 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
 });
@@ -96,9 +97,9 @@ test('suspends a shop with its reason', async () => {
   await renderPartner();
   const suspendRequest = mockApi('POST /admin/shops/shop-1/suspend');
 
-  await pressControl('Suspend shop');
+  await pressButton('Suspend shop');
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Roadworks');
-  await pressControl('Suspend');
+  await pressButton('Suspend');
 
   await waitForRequestBody(suspendRequest, { reason: 'Roadworks' });
 });
@@ -108,7 +109,7 @@ test('reactivates a suspended shop', async () => {
   mockApi('POST /admin/shops/shop-1/reactivate');
   mockPartner({ status: 'active' });
 
-  await pressControl('Reactivate shop');
+  await pressButton('Reactivate shop');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
@@ -121,7 +122,7 @@ test('renaming a shop keeps its position and its own category', async () => {
   const updateRequest = mockApi('PATCH /shops/shop-1', buildPartner());
 
   fireEvent.changeText(screen.getByLabelText('Shop name'), 'Chez Louis');
-  await pressControl('Save');
+  await pressButton('Save');
 
   const { address, lat, lng } = buildPartner();
   const body = { name: 'Chez Louis', category: 'Torréfacteur', phone: null, address, lat, lng };

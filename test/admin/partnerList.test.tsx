@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PartnersScreen } from '@/components/admin/PartnersScreen';
 import { buildPartner, buildPartnerPage } from '@test/factories/partner';
 import { pressControl } from '@test/support/controls';
+import { pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
@@ -16,7 +17,7 @@ async function renderPartners(response: object) {
 test('offers to add the first shop', async () => {
   await renderPartners(buildPartnerPage([]));
 
-  await pressControl('Add the first shop');
+  await pressButton('Add the first shop');
 
   expect(getCurrentLocation().pathname).toBe('/partner/new');
 });
@@ -55,7 +56,7 @@ test('loads the list on retry', async () => {
   await screen.findByText('No connection');
   mockApi('GET /admin/shops', buildPartnerPage([]));
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('No partner shops yet')).toBeOnTheScreen();
 });

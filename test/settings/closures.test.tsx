@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ClosuresScreen } from '@/components/settings/ClosuresScreen';
 import { addMonths, getLocalDate, getMonth } from '@/lib/calendar';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { pressButton } from '@test/support/forms';
 import { renderApp } from '@test/support/render';
 
 import { mockShop } from './mockShop';
@@ -15,11 +16,11 @@ test('adds the range between two tapped days', async () => {
   const updateRequest = mockShop({ closures: [SUMMER] });
   await renderApp(<ClosuresScreen />, { role: 'merchant' });
 
-  await pressControl('Add a closure');
-  await pressControl('Next month');
+  await pressButton('Add a closure');
+  await pressButton('Next month');
   await pressControl(/^10 /, 'checkbox');
   await pressControl(/^14 /, 'checkbox');
-  await pressControl(/^Close 10/);
+  await pressButton(/^Close 10/);
 
   const newClosure = { startDate: `${nextMonth}-10`, endDate: `${nextMonth}-14` };
   await waitForRequestBody(updateRequest, { closures: [SUMMER, newClosure] });
@@ -29,8 +30,8 @@ test('removes a closure after a confirmation', async () => {
   const updateRequest = mockShop({ closures: [SUMMER, CHRISTMAS] });
   await renderApp(<ClosuresScreen />, { role: 'merchant' });
 
-  await pressControl('Remove the closure of 25 Dec');
-  await pressControl('Remove');
+  await pressButton('Remove the closure of 25 Dec');
+  await pressButton('Remove');
 
   await waitForRequestBody(updateRequest, { closures: [SUMMER] });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HoursScreen } from '@/components/settings/HoursScreen';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
@@ -12,16 +13,16 @@ const TUESDAY = { day: 2, open: '07:00', close: '19:30' };
 async function openTuesday() {
   const updateRequest = mockShop({ hours: [TUESDAY] });
   await renderApp(<HoursScreen />, { role: 'merchant' });
-  await pressControl(/^Tuesday/);
+  await pressButton(/^Tuesday/);
   return updateRequest;
 }
 
 test('adds a midday break in one tap', async () => {
   const updateRequest = await openTuesday();
 
-  await pressControl('Add a midday break');
-  await pressControl('Done');
-  await pressControl('Save');
+  await pressButton('Add a midday break');
+  await pressButton('Done');
+  await pressButton('Save');
 
   const hours = [
     { ...TUESDAY, close: '13:00' },
@@ -35,8 +36,8 @@ test('copies a day to other days', async () => {
 
   await pressControl('Sat', 'checkbox');
   await pressControl('Sun', 'checkbox');
-  await pressControl('Done');
-  await pressControl('Save');
+  await pressButton('Done');
+  await pressButton('Save');
 
   await waitForRequestBody(updateRequest, { hours: [0, 2, 6].map((day) => ({ ...TUESDAY, day })) });
 });
@@ -45,7 +46,7 @@ test('reads a time typed on the number pad', async () => {
   await openTuesday();
 
   fireEvent.changeText(await screen.findByLabelText('Opens'), '630');
-  await pressControl('Done');
+  await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Tuesday, 06:30 – 19:30' })).toBeOnTheScreen();
 });
@@ -54,7 +55,7 @@ test('closes a day', async () => {
   await openTuesday();
 
   await pressControl('Open on this day', 'switch');
-  await pressControl('Done');
+  await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Tuesday, Closed' })).toBeOnTheScreen();
 });
@@ -63,7 +64,7 @@ test('refuses an invalid time', async () => {
   await openTuesday();
 
   fireEvent.changeText(await screen.findByLabelText('Closes'), '2575');
-  await pressControl('Done');
+  await pressButton('Done');
 
   expect(screen.getByText('Enter times such as 7:30 or 1900.')).toBeOnTheScreen();
 });
@@ -71,9 +72,9 @@ test('refuses an invalid time', async () => {
 test('refuses overlapping time slots', async () => {
   await openTuesday();
 
-  await pressControl('Add a midday break');
+  await pressButton('Add a midday break');
   fireEvent.changeText(screen.getByLabelText('Reopens'), '12');
-  await pressControl('Done');
+  await pressButton('Done');
 
   expect(screen.getByText('These time slots overlap.')).toBeOnTheScreen();
 });
@@ -82,7 +83,7 @@ test('fills an empty week from a preset', async () => {
   mockShop({ hours: [] });
   await renderApp(<HoursScreen />, { role: 'merchant' });
 
-  await pressControl('Monday to Saturday');
+  await pressButton('Monday to Saturday');
 
   expect(screen.getAllByText('09:00 – 19:00')).toHaveLength(6);
 });
@@ -92,8 +93,8 @@ test('keeps the edited hours when saving fails', async () => {
   mockApi('PATCH /shops/shop-1', NO_CONNECTION);
 
   await pressControl('Open 24 hours', 'checkbox');
-  await pressControl('Done');
-  await pressControl('Save');
+  await pressButton('Done');
+  await pressButton('Save');
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Tuesday, 24 hours' })).toBeOnTheScreen();

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ShopAddressScreen } from '@/components/settings/ShopAddressScreen';
 import { StoppingPointScreen } from '@/components/settings/StoppingPointScreen';
 import { buildAddressMatch } from '@test/factories/partner';
-import { pressControl, waitForRequestBody } from '@test/support/controls';
+import { waitForRequestBody } from '@test/support/controls';
+import { pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
@@ -21,8 +22,8 @@ test('saves a new address with its position', async () => {
   await renderApp(<ShopAddressScreen />, { role: 'merchant' });
 
   fireEvent.changeText(await screen.findByLabelText('Address'), '8 rue de lappe');
-  await pressControl(label);
-  await pressControl('Save');
+  await pressButton(label);
+  await pressButton('Save');
 
   await waitForRequestBody(updateRequest, { address: label, lat, lng });
 });
@@ -33,7 +34,7 @@ test('saves the stopping point with its instructions', async () => {
 
   await placeStoppingPoint();
   fireEvent.changeText(screen.getByLabelText('Pickup instructions'), 'Side door');
-  await pressControl('Save');
+  await pressButton('Save');
 
   const body = { pickupInstructions: 'Side door', pickupLat: 48.8545, pickupLng: 2.371 };
   await waitForRequestBody(updateRequest, body);
@@ -43,8 +44,8 @@ test('returns the stopping point to the door', async () => {
   const updateRequest = mockShop({ pickupLat: 48.8545, pickupLng: 2.371 });
   await renderApp(<StoppingPointScreen />, { role: 'merchant' });
 
-  await pressControl('Use the shop’s door');
-  await pressControl('Save');
+  await pressButton('Use the shop’s door');
+  await pressButton('Save');
 
   const body = { pickupInstructions: '', pickupLat: null, pickupLng: null };
   await waitForRequestBody(updateRequest, body);
@@ -57,7 +58,7 @@ test('shows that a stopping point is too far', async () => {
   await renderApp(<StoppingPointScreen />, { role: 'merchant' });
 
   await placeStoppingPoint();
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/within 500 m of the shop/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { buildCatalogue } from '@test/factories/catalogue';
 import { buildShop } from '@test/factories/shop';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
+import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
@@ -39,7 +40,7 @@ test('pauses orders in one tap', async () => {
   const updateRequest = mockShop();
   await renderSettings();
 
-  await pressControl('Pause for 30 min');
+  await pressButton('Pause for 30 min');
 
   await waitForRequestBody(updateRequest, { pauseMinutes: 30 });
 });
@@ -50,7 +51,7 @@ test('resumes a paused shop', async () => {
   await renderSettings();
 
   expect(await screen.findByText('Paused until 12:30')).toBeOnTheScreen();
-  await pressControl('Resume');
+  await pressButton('Resume');
 
   await waitForRequestBody(updateRequest, { pauseMinutes: null });
 });
@@ -75,7 +76,7 @@ test('leads a new shop to its missing hours', async () => {
   await renderSettings();
 
   expect(await screen.findByText('2 steps before your first order')).toBeOnTheScreen();
-  await pressControl('Set your opening hours');
+  await pressButton('Set your opening hours');
 
   expect(getCurrentLocation().pathname).toBe('/shop-hours');
 });
@@ -84,7 +85,7 @@ test('saves the preparation time', async () => {
   mockShop();
   await renderSettings();
 
-  await pressControl('Preparation time, 10 min');
+  await pressButton('Preparation time, 10 min');
   await pressControl('20 min', 'radio');
 
   expect(await screen.findByRole('button', { name: 'Preparation time, 20 min' })).toBeOnTheScreen();
@@ -94,7 +95,7 @@ test('removes the open order limit', async () => {
   const updateRequest = mockShop({ maxOpenOrders: 5 });
   await renderSettings();
 
-  await pressControl('Open order limit, 5 orders');
+  await pressButton('Open order limit, 5 orders');
   await pressControl('No limit', 'radio');
 
   await waitForRequestBody(updateRequest, { maxOpenOrders: null });
@@ -104,9 +105,9 @@ test('clears the phone when its field is emptied', async () => {
   const updateRequest = mockShop();
   await renderSettings();
 
-  await pressControl(/^Phone/);
+  await pressButton(/^Phone/);
   fireEvent.changeText(await screen.findByLabelText('Shop phone (optional)'), '');
-  await pressControl('Save');
+  await pressButton('Save');
 
   await waitForRequestBody(updateRequest, { phone: null });
 });
@@ -115,9 +116,9 @@ test('does not send an invalid phone', async () => {
   const updateRequest = mockShop();
   await renderSettings();
 
-  await pressControl(/^Phone/);
+  await pressButton(/^Phone/);
   fireEvent.changeText(await screen.findByLabelText('Shop phone (optional)'), '0123');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a valid number/);
   expect(updateRequest).not.toHaveBeenCalled();
@@ -131,8 +132,8 @@ test('uploads the chosen cover photo', async () => {
   adapters.filePicker.pickImage.mockResolvedValue(photo);
   await renderSettings(adapters);
 
-  await pressControl('Cover photo');
-  await pressControl('Take a photo');
+  await pressButton('Cover photo');
+  await pressButton('Take a photo');
 
   await waitForRequestBody(uploadRequest, photo.formData);
 });
@@ -142,7 +143,7 @@ test('still offers the account when the shop does not load', async () => {
   await renderSettings();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  await pressControl('My account');
+  await pressButton('My account');
 
   expect(getCurrentLocation().pathname).toBe('/account');
 });

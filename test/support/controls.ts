@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-export async function pressControl(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role: string) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -42,8 +42,12 @@ apiClient.defaults.adapter = handleRequest;
 
 let consoleMessages: string[] = [];
 
+// The sheet library ends its closing animation on a timer that no test can wrap in act().
+const SHEET_ACT_WARNING = 'An update to ForwardRef(ActionSheet) inside a test was not wrapped';
+
 function recordConsoleMessage(...values: unknown[]) {
-  consoleMessages.push(format(...values));
+  const message = format(...values);
+  if (!message.startsWith(SHEET_ACT_WARNING)) consoleMessages.push(message);
 }
 
 beforeEach(async () => {
