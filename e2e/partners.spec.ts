@@ -40,7 +40,7 @@ async function joinShop(page: Page, code: string): Promise<void> {
     'Invitation code': code,
     'Last name': 'Roux',
     'First name': 'Hélène',
-    Phone: '06 39 98 00 01',
+    Phone: '01 99 00 12 34',
     Password: 'motdepasse1',
     'Confirm password': 'motdepasse1',
   });
