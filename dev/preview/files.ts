@@ -30,4 +30,6 @@ export const fileSharing: FileSharingAdapter = {
     link.download = name;
     link.click();
   },
+  shareText: (content) =>
+    fileSharing.shareFile({ name: 'auvolant.txt', mimeType: 'text/plain', content }),
 };

@@ -107,6 +107,7 @@ export interface SharedFile {
 
 export interface FileSharingAdapter {
   shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface LinksAdapter {

@@ -37,6 +37,9 @@ export const sizes = {
   tile: 64,
   tileLarge: 72,
   illustrationRing: 136,
+  heroRing: 88,
+  timelineMarker: 28,
+  mapPreview: 132,
   glowHeight: 340,
   /** The widest that a column of text or a sheet gets on a tablet. */
   contentMaxWidth: 640,

@@ -17,6 +17,8 @@ export const fontAssets = {
 
 export const typography = {
   plate: { fontFamily: fontFamilies.bold, fontSize: 38, lineHeight: 46, letterSpacing: -0.6 },
+  /** The order number that staff read through a car window. */
+  poster: { fontFamily: fontFamilies.bold, fontSize: 52, lineHeight: 62, letterSpacing: 2 },
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },

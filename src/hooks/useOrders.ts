@@ -36,8 +36,8 @@ export async function storeOrder(queryClient: QueryClient, order: Order): Promis
   void queryClient.invalidateQueries({ queryKey: orderKeys.lists });
 }
 
-function canOrderChange(order: Order | undefined): boolean {
-  return order === undefined || order.isActive || order.isReleasePending;
+export function canOrderChange(order: Order): boolean {
+  return order.isActive || order.isReleasePending;
 }
 
 export function useOrder(orderId: string): UseQueryResult<Order> {
@@ -49,7 +49,7 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
     initialData: () =>
       queryClient.getQueryData<Order[]>(orderKeys.active)?.find(({ id }) => id === orderId),
     initialDataUpdatedAt: () => queryClient.getQueryState(orderKeys.active)?.dataUpdatedAt,
-    refetchInterval: ({ state }) => canOrderChange(state.data) && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => (!state.data || canOrderChange(state.data)) && POLL_INTERVAL_MS,
   });
 }
 

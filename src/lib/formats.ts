@@ -15,6 +15,10 @@ export interface Formatters {
   formatMoney: (cents: number) => string;
   /** 1,234.5 or 1 234,5 */
   formatNumber: (value: number) => string;
+  /** 12.5% or 12,5 %, from a ratio between 0 and 1 */
+  formatPercent: (ratio: number) => string;
+  /** 45 s, 1.5 min */
+  formatDuration: (seconds: number) => string;
   /** 450 m, 1.2 km, 24 km */
   formatDistance: (meters: number) => string;
   /** 17:02 */
@@ -54,6 +58,10 @@ function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language, 'common');
   const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    maximumFractionDigits: 1,
+  });
 
   function formatDistance(meters: number): string {
     const roundedMeters = Math.round(meters / 10) * 10;
@@ -83,6 +91,9 @@ function createFormatters(language: Language): Formatters {
     locale,
     formatMoney: (cents) => moneyFormat.format(cents / 100),
     formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (ratio) => percentFormat.format(ratio),
+    formatDuration: (seconds) =>
+      seconds < 60 ? `${seconds}\u00A0s` : `${numberFormat.format(seconds / 60)}\u00A0min`,
     formatDistance,
     formatTime: createInstantFormatter(locale, TIME_OPTIONS),
     formatShortDate: createInstantFormatter(locale, SHORT_DATE_OPTIONS),

@@ -51,3 +51,13 @@ export function getBoundingRegion(points: readonly Coordinates[]): MapRegion {
     longitudeDelta: Math.max((east - west) * REGION_MARGIN_FACTOR, MINIMUM_SPAN_DEGREES),
   };
 }
+
+interface ShopLocation extends Coordinates {
+  pickupLat: number | null;
+  pickupLng: number | null;
+}
+
+/** Where drivers stop: the pin that the shop has placed, or else its door. */
+export function getStoppingPoint(shop: ShopLocation): Coordinates {
+  return { lat: shop.pickupLat ?? shop.lat, lng: shop.pickupLng ?? shop.lng };
+}

@@ -64,7 +64,10 @@ export function createFakeAdapters() {
       pickDocument: jest.fn().mockResolvedValue(null),
       pickImage: jest.fn().mockResolvedValue(null),
     },
-    fileSharing: { shareFile: jest.fn().mockResolvedValue(undefined) },
+    fileSharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+    },
     links: {
       openDirections: jest.fn().mockResolvedValue(undefined),
       callPhone: jest.fn().mockResolvedValue(undefined),

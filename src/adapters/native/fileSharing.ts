@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { FileSharingAdapter } from '../types';
 
@@ -9,5 +10,9 @@ export const fileSharing: FileSharingAdapter = {
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

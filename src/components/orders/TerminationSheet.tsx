@@ -10,6 +10,7 @@ import { useOrderAction } from '@/hooks/useOrderActions';
 import { showToast } from '@/lib/toast';
 
 import { PHASE_APPEARANCES } from './orderPhase';
+import type { OrderSheetProps } from './orderSheet';
 
 const REASONS: TerminationReason[] = ['no_show', 'collected_inside', 'cannot_fulfil'];
 
@@ -88,14 +89,8 @@ function TerminationForm({ order, onTerminated }: TerminationFormProps): ReactEl
   );
 }
 
-interface TerminationSheetProps {
-  order: Order;
-  visible: boolean;
-  onClose: () => void;
-}
-
 /** Lets staff or the operator close an order that will not be handed over at the car. */
-export function TerminationSheet({ order, visible, onClose }: TerminationSheetProps): ReactElement {
+export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('orders');
   return (
     <Sheet

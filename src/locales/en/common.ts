@@ -25,6 +25,10 @@ export const common = {
     customerBenefit: 'Know the moment your order is accepted or ready.',
     staffBenefit: 'Never miss an order or a customer waiting outside.',
   },
+  links: {
+    noPhoneApp: 'This device cannot make calls',
+    noMapsApp: 'No maps app is installed',
+  },
   notFound: {
     title: 'This page doesn’t exist',
     message: 'The link may be incomplete or out of date.',

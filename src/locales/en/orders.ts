@@ -43,6 +43,17 @@ export const orders = {
     otherOrders_one: 'and {{count}} other order',
     otherOrders_other: 'and {{count}} other orders',
   },
+  myOrders: {
+    title: 'My Orders',
+    subtitle: 'Active orders first',
+    active: 'In progress',
+    past: 'Past orders',
+    track: 'Track order',
+    loadMore: 'Show older orders',
+    emptyTitle: 'No orders yet',
+    emptyMessage: 'Pick a shop on your way and it will be ready when you arrive.',
+    findShop: 'Find a shop',
+  },
   termination: {
     title: 'Close order {{number}}',
     reason: 'What happened?',

@@ -27,6 +27,10 @@ export const common: typeof english = {
     customerBenefit: 'Sachez aussitôt si votre commande est acceptée ou prête.',
     staffBenefit: 'Ne manquez ni une commande ni un client garé devant.',
   },
+  links: {
+    noPhoneApp: 'Cet appareil ne peut pas passer d’appel',
+    noMapsApp: 'Aucune application de navigation n’est installée',
+  },
   notFound: {
     title: 'Cette page n’existe pas',
     message: 'Le lien est peut-être incomplet ou périmé.',

@@ -1,0 +1,1 @@
+export { LookupScreen as default } from '@/components/operations/LookupScreen';

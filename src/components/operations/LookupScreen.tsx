@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ORDER_NUMBER_LENGTH } from '@/apis/operations';
+import { EmptyState, Header, Screen, SearchField } from '@/components/core';
+
+import { LookupResult } from './LookupResult';
+
+/** A pasted number may come with spaces or a "#". */
+function normalizeOrderNumber(text: string): string {
+  return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+export function LookupScreen(): ReactElement {
+  const { t } = useTranslation('operations');
+  const [searchText, setSearchText] = useState('');
+  const orderNumber = normalizeOrderNumber(searchText);
+
+  function handleChangeText(text: string): void {
+    setSearchText(text);
+    if (normalizeOrderNumber(text).length === ORDER_NUMBER_LENGTH) Keyboard.dismiss();
+  }
+
+  return (
+    <Screen glow header={<Header title={t('lookup.title')} subtitle={t('lookup.subtitle')} />}>
+      <SearchField
+        label={t('lookup.field')}
+        autoCapitalize="characters"
+        value={searchText}
+        onChangeText={handleChangeText}
+        error={
+          orderNumber.length > ORDER_NUMBER_LENGTH
+            ? t('lookup.tooLong', { length: ORDER_NUMBER_LENGTH })
+            : undefined
+        }
+      />
+      {orderNumber.length === ORDER_NUMBER_LENGTH ? (
+        <LookupResult key={orderNumber} orderNumber={orderNumber} />
+      ) : (
+        <EmptyState
+          illustration="receipt"
+          tone="action"
+          title={t('lookup.promptTitle')}
+          message={t('lookup.promptMessage', { length: ORDER_NUMBER_LENGTH })}
+        />
+      )}
+    </Screen>
+  );
+}
