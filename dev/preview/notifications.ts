@@ -3,15 +3,17 @@ import type { NotificationsAdapter, PermissionStatus } from '@/adapters/types';
 const pressListeners = new Set<(orderId: string) => void>();
 const shownNotifications: Notification[] = [];
 
-function getPermissionStatus(permission: NotificationPermission): PermissionStatus {
-  return permission === 'default' ? 'undetermined' : permission;
+// Headless Chromium always reports `denied` in Notification.permission.
+async function getPermission(): Promise<PermissionStatus> {
+  const { state } = await navigator.permissions.query({ name: 'notifications' });
+  return state === 'prompt' ? 'undetermined' : state;
 }
 
 /** Uses the browser's notifications. */
 export const notifications: NotificationsAdapter = {
   configure: () => Promise.resolve(),
-  getPermission: async () => getPermissionStatus(Notification.permission),
-  requestPermission: async () => getPermissionStatus(await Notification.requestPermission()),
+  getPermission,
+  requestPermission: () => Notification.requestPermission().then(getPermission),
   getPushToken: async () => null,
 
   async showNotification({ id, orderId, title, body }) {

@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell needs far less CPU than the full browser. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const API_PORT = process.env.E2E_API_PORT ?? '8090';
 export const APP_PORT = process.env.E2E_APP_PORT ?? '8091';
