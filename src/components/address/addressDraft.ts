@@ -17,7 +17,7 @@ export function createAddressDraft(shop?: Shop): AddressDraft {
   }
   const { address, lat, lng } = shop;
   const match: AddressMatch = { label: address, lat, lng, matchPrecision: 'houseNumber' };
-  return { text: address, match, placedPin: null };
+  return { text: address, match, placedPin: { lat, lng } };
 }
 
 export function isTownLevel({ matchPrecision }: AddressMatch): boolean {

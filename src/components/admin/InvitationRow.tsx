@@ -26,13 +26,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
 
   return (
     <>
-      <Row
-        icon={isExpired ? 'hourglass-disabled' : 'mail'}
-        tone={isExpired ? 'neutral' : 'gold'}
-        label={invitation.email}
-        description={status}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      <Row label={invitation.email} description={status} onPress={() => setIsSheetVisible(true)} />
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Partner } from '@/apis/partners';
-import { Badge, Card, Icon, ImageTile, Text } from '@/components/core';
+import { Badge, Card, ImageTile, Text } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
 import { getTradeIllustration } from '@/lib/trades';
@@ -40,13 +40,13 @@ export const PartnerCard = memo(function PartnerCard({
       <ImageTile
         illustration={getTradeIllustration(partner.category)}
         photoUrl={partner.coverPhotoUrl}
-        size={sizes.tile}
+        size={sizes.tileLarge}
       />
       <View style={styles.details}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {partner.name}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted" numberOfLines={1}>
           {partner.address}
         </Text>
         <View style={styles.status}>
@@ -61,13 +61,12 @@ export const PartnerCard = memo(function PartnerCard({
           </Text>
         )}
       </View>
-      <Icon name="chevron-right" size={sizes.iconLarge} color="muted" />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md + spacing.xxs },
   details: { flex: 1, gap: spacing.xxs },
   status: {
     flexDirection: 'row',

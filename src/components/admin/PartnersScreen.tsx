@@ -26,6 +26,7 @@ import { getErrorMessage } from '@/lib/errorMessages';
 import { PartnerCard } from './PartnerCard';
 
 const MAX_QUERY_LENGTH = 100;
+const PARTNER_CARD_HEIGHT = 104;
 
 function openPartner(shopId: string): void {
   router.push(`/partner/${shopId}`);
@@ -116,25 +117,20 @@ export function PartnersScreen(): ReactElement {
           <OfflineBanner updatedAt={partnersQuery.dataUpdatedAt} onRetry={refetch} />
         )}
       </View>
-      {partners.length === 0 ? (
-        <View style={styles.empty}>{renderEmptyList()}</View>
-      ) : (
-        <List
-          data={partners}
-          keyExtractor={({ id }) => id}
-          renderItem={renderPartner}
-          onRefresh={refetch}
-          onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-          ListFooterComponent={
-            partnersQuery.isFetchingNextPage ? <SkeletonCards count={1} /> : null
-          }
-        />
-      )}
+      <List
+        data={partners}
+        keyExtractor={({ id }) => id}
+        renderItem={renderPartner}
+        estimatedItemSize={PARTNER_CARD_HEIGHT}
+        ListEmptyComponent={renderEmptyList()}
+        onRefresh={refetch}
+        onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+        ListFooterComponent={partnersQuery.isFetchingNextPage ? <SkeletonCards count={1} /> : null}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-  empty: { flex: 1, paddingHorizontal: spacing.screen, overflow: 'hidden' },
 });

@@ -72,7 +72,7 @@ export function TimeRangesEditor({ ranges, onChange }: TimeRangesEditorProps): R
           {ranges.length > 1 && (
             <View style={styles.remove}>
               <IconButton
-                icon="close"
+                icon="delete-outline"
                 label={t('hours.removeRange', { position: index + 1 })}
                 onPress={() => onChange(ranges.filter((_range, other) => other !== index))}
               />

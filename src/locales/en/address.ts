@@ -1,6 +1,6 @@
 export const address = {
   label: 'Address',
-  placeholder: '12 rue de la Roquette, 75011 Paris',
+  placeholder: 'e.g. 12 rue de la Roquette, 75011 Paris',
   hint: 'Number, street, postcode and town.',
   noMatchYet: 'No match yet. Add the postcode and the town.',
   searchFailed: 'The address search failed',
@@ -12,14 +12,14 @@ export const address = {
     street: 'Street only',
     town: 'Town only',
     postcode: 'Postcode only',
-    placed: 'Pin confirmed',
+    placed: 'Pin placed',
   },
   pinHelp: {
     houseNumber: 'Tap the map if the door is somewhere else.',
     street: 'We found the street but not the number. Tap the map to put the pin on the door.',
     town: 'We found the town but not the street. Tap the map to put the pin on the door.',
     postcode: 'The pin is in a nearby town with this postcode. Tap the map to put it on the door.',
-    placed: 'Customers will see the shop here. Tap the map to move the pin.',
+    placed: 'Customers see the shop here. Tap the map to move the pin.',
   },
   errors: {
     missing: 'Enter the shop’s address.',

@@ -51,7 +51,7 @@ export const admin = {
     title: 'Invitations',
     sheetTitle: 'Invitation',
     expired: 'Expired. Tap to resend.',
-    sentOn: 'Sent {{date}}',
+    sentOn: 'Pending · sent {{date}}',
     resend: 'Resend invitation',
     revoke: 'Revoke invitation',
     help: 'Resending emails a new code and cancels the previous one. Revoking cancels the code.',

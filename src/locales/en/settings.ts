@@ -5,7 +5,7 @@ export const settings = {
   notSet: 'Not set',
   minutes: '{{count}} min',
   groups: { opening: 'Opening', orders: 'Orders', shop: 'Your shop', account: 'Account' },
-  account: { label: 'My account', description: 'Name, language, password, sign out' },
+  account: { label: 'My account', description: 'Language, password, sign out' },
   orderTaking: {
     states: {
       open: 'Taking orders',
@@ -114,11 +114,11 @@ export const settings = {
     subtitle: 'Where drivers wait for you',
     summary: 'Pickup instructions, photo and pin',
     instructions: 'Pickup instructions',
-    placeholder: 'Stop in the 15-minute bay by the door.',
+    placeholder: 'For example: stop in the 15-minute bay by the door.',
     mapLabel: 'Map of the stopping point',
     atDoor: 'At the shop’s door',
     fromDoor: '{{distance}} from the door',
-    mapHelp: 'Tap the map where drivers should stop. Directions lead there.',
+    mapHelp: 'Zoom in and tap where drivers should stop. Directions lead there.',
     useDoor: 'Use the shop’s door',
     photo: 'Photo of the spot',
     photoHelp: 'Helps drivers recognise it',

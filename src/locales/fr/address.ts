@@ -2,7 +2,7 @@ import type { address as english } from '../en/address';
 
 export const address: typeof english = {
   label: 'Adresse',
-  placeholder: '12 rue de la Roquette, 75011 Paris',
+  placeholder: 'Ex. 12 rue de la Roquette, 75011 Paris',
   hint: 'Numéro, rue, code postal et ville.',
   noMatchYet: 'Aucun résultat pour l’instant. Ajoutez le code postal et la ville.',
   searchFailed: 'La recherche d’adresse a échoué',
@@ -14,7 +14,7 @@ export const address: typeof english = {
     street: 'Rue seulement',
     town: 'Commune seulement',
     postcode: 'Code postal seulement',
-    placed: 'Repère confirmé',
+    placed: 'Repère placé',
   },
   pinHelp: {
     houseNumber: 'Touchez la carte si l’entrée se trouve ailleurs.',
@@ -22,7 +22,7 @@ export const address: typeof english = {
     town: 'Commune trouvée, mais pas la rue. Touchez la carte pour placer le repère sur l’entrée.',
     postcode:
       'Le repère est dans une commune voisine du même code postal. Touchez la carte pour le placer sur l’entrée.',
-    placed: 'Les clients verront le commerce ici. Touchez la carte pour déplacer le repère.',
+    placed: 'Les clients voient le commerce ici. Touchez la carte pour déplacer le repère.',
   },
   errors: {
     missing: 'Saisissez l’adresse du commerce.',

@@ -54,7 +54,7 @@ export const admin: typeof english = {
     title: 'Invitations',
     sheetTitle: 'Invitation',
     expired: 'Expirée. Touchez pour la renvoyer.',
-    sentOn: 'Envoyée le {{date}}',
+    sentOn: 'En attente depuis le {{date}}',
     resend: 'Renvoyer l’invitation',
     revoke: 'Annuler l’invitation',
     help: 'Un renvoi remplace l’ancien code par un nouveau. Une annulation rend le code inutilisable.',

@@ -7,7 +7,7 @@ export const settings: typeof english = {
   notSet: 'Non renseigné',
   minutes: '{{count}} min',
   groups: { opening: 'Ouverture', orders: 'Commandes', shop: 'Votre commerce', account: 'Compte' },
-  account: { label: 'Mon compte', description: 'Nom, langue, mot de passe, déconnexion' },
+  account: { label: 'Mon compte', description: 'Langue, mot de passe, déconnexion' },
   orderTaking: {
     states: {
       open: 'Ouvert',
@@ -117,11 +117,11 @@ export const settings: typeof english = {
     subtitle: 'Là où les clients vous attendent',
     summary: 'Consignes de retrait, photo et repère',
     instructions: 'Consignes de retrait',
-    placeholder: 'Arrêtez-vous sur l’arrêt minute devant la porte.',
+    placeholder: 'Par exemple\u00A0: garez-vous sur l’arrêt minute devant la porte.',
     mapLabel: 'Carte du point d’arrêt',
     atDoor: 'Devant l’entrée',
     fromDoor: 'À {{distance}} de l’entrée',
-    mapHelp: 'Touchez la carte à l’endroit où s’arrêter. L’itinéraire y mènera.',
+    mapHelp: 'Zoomez et touchez l’endroit où s’arrêter. L’itinéraire y mènera.',
     useDoor: 'Revenir à l’entrée',
     photo: 'Photo de l’emplacement',
     photoHelp: 'Pour le reconnaître en arrivant',
