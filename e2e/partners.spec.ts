@@ -19,6 +19,9 @@ const ADDRESS_FILE = `numero;rep;nom_voie;code_postal;code_insee;nom_commune;lat
 `;
 const MERCHANT_EMAIL = 'helene@example.com';
 
+// Each test drives several devices through their first screens.
+test.slow();
+
 async function signIn(server: EmptyServer, { user, password }: Account): Promise<Page> {
   const page = await server.openApp();
   await submitSignIn(page, user.email, password);
@@ -87,7 +90,6 @@ test('acceptance check 3: a new shop is on the customer map at its geocoded posi
 test('from a database with only an operator, an invited merchant’s first item reaches a customer', async ({
   emptyServer,
 }) => {
-  test.slow();
   const { apiUrl } = emptyServer;
 
   await test.step('the operator creates the shop and invites its merchant', async () => {
