@@ -14,6 +14,8 @@ from dev.ports import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 WAIT_TIMEOUT_SECONDS = 60
+# Shared, because loading the certificates at each poll takes the CPU from the starting server.
+_SSL_CONTEXT = httpx.create_ssl_context()
 
 
 @dataclass(frozen=True)
@@ -33,7 +35,7 @@ async def wait_until(is_satisfied):
 
 async def is_responding(url):
     try:
-        async with httpx.AsyncClient() as client:
+        async with httpx.AsyncClient(verify=_SSL_CONTEXT) as client:
             return (await client.get(url)).is_success
     except httpx.TransportError:
         return False
