@@ -180,7 +180,7 @@ async def _add_customers(
             role=Role.CUSTOMER,
             first_name=first_name,
             last_name=last_name,
-            phone=f"+3363998020{index}",
+            phone=f"+3319900020{index}",
             email=f"habitue{index}@example.com",
             language=Language.FRENCH,
             created_at=current_time - timedelta(days=HISTORY_DAY_COUNT),

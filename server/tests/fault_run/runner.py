@@ -29,7 +29,6 @@ from tests.support.servers import run_server, wait_until
 FAULT_RATE = 0.1
 SHOP_COUNT = 4
 CUSTOMERS_PER_SHOP = 4
-ORDERS_BETWEEN_DISRUPTIONS = (10, 50)
 RECOVERY_CLOCK_OFFSET_SECONDS = 3600
 
 # `current_database()` limits the cut to the run's own database.
@@ -61,10 +60,18 @@ class FaultRunReport:
 class FaultRun:
     """`database_url` must name a migrated, empty database that nothing else uses."""
 
-    def __init__(self, database_url: str, output_directory: Path, seed: int):
+    def __init__(
+        self,
+        database_url: str,
+        output_directory: Path,
+        seed: int,
+        disruption_interval: tuple[int, int],
+    ):
         self.database_url = database_url
         self.push_log_path = output_directory / "pushes.log"
         self.seed = seed
+        # The least and the most orders between two disruptions of one worker.
+        self.disruption_interval = disruption_interval
         self.random = Random(seed)
         self.start_time = datetime.now(UTC)
         self.counts = Counter()
@@ -94,9 +101,9 @@ class FaultRun:
         while not traffic.is_finished:
             # Leaving the block sends SIGKILL.
             async with self.run_worker(port, FAULT_RATE):
-                await traffic.wait_for_orders(self.random.randint(*ORDERS_BETWEEN_DISRUPTIONS))
+                await traffic.wait_for_orders(self.random.randint(*self.disruption_interval))
                 await self.cut_connections()
-                await traffic.wait_for_orders(self.random.randint(*ORDERS_BETWEEN_DISRUPTIONS))
+                await traffic.wait_for_orders(self.random.randint(*self.disruption_interval))
             self.counts["workers killed"] += 1
 
     async def send_traffic(self, order_count, all_participants):
