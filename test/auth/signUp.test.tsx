@@ -52,13 +52,13 @@ test('sends the fields and starts the session', async () => {
   });
 });
 
-test('sends an overseas number as typed, never with +33', async () => {
+test.each(['0692 00 00 00', '+33 (0)1 99 00 12 34'])('sends the phone %s as typed', async (phone) => {
   const request = mockApi('POST /auth/signup', AUTH_RESPONSE);
 
-  await submitSignUp({ Phone: '0692 00 00 00' });
+  await submitSignUp({ Phone: phone });
 
   await waitForSession();
-  expect(request.mock.calls[0]?.[0].body).toMatchObject({ phone: '0692 00 00 00' });
+  expect(request.mock.calls[0]?.[0].body).toMatchObject({ phone });
 });
 
 test.each([

@@ -23,13 +23,13 @@ describe('Name and phone', () => {
     await pressButton('Save');
   }
 
-  test('saves the edited name', async () => {
+  test('sends only the edited field', async () => {
     const request = mockApi('PATCH /me', buildUser({ firstName: 'Zoé' }));
 
     await saveFirstName('Zoé');
 
     expect(await screen.findByText('Details saved')).toBeOnTheScreen();
-    expect(request.mock.calls[0]?.[0].body).toMatchObject({ firstName: 'Zoé', lastName: 'Martin' });
+    expect(request.mock.calls[0]?.[0].body).toEqual({ firstName: 'Zoé' });
   });
 
   test('requires no phone from an operator who has none', async () => {

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from auvolant.users.models import Role
+from auvolant.users.service import lock_user
 from tests.support.auth import sign_in
 from tests.support.factories import PASSWORD
 from tests.support.orders import (
@@ -15,6 +16,7 @@ from tests.support.orders import (
     post_action,
     post_order,
 )
+from tests.support.servers import wait_until
 
 PERSONAL_VALUES = {
     "first_name": "Philomène",
@@ -157,17 +159,51 @@ async def test_terminated_order_does_not_block_deletion(customer_client, merchan
     assert (await delete_account(customer_client)).status_code == 204
 
 
-async def test_deletion_against_placement_has_exactly_one_winner(
-    live_server, create_client, factory, item
+async def run_in_lock_order(database, session, user, *requests):
+    """Queue `requests` on the row lock of `user`, then release it. Return their status codes."""
+    waiter_count_query = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    tasks = []
+
+    async def is_every_task_waiting():
+        return await session.scalar(waiter_count_query) == len(tasks)
+
+    async with database.create_session() as locking_session:
+        await lock_user(locking_session, user.id)
+        for request in requests:
+            tasks.append(asyncio.create_task(request))
+            await wait_until(is_every_task_waiting)
+    return [response.status_code for response in await asyncio.gather(*tasks)]
+
+
+async def test_concurrent_placement_that_locks_first_blocks_deletion(
+    customer_client, customer, item, database, session
 ):
-    for _ in range(15):
-        client = await create_client(await factory.create_user(), server=live_server)
+    placement = post_order(customer_client, build_order_body((item, 1)))
+    deletion = delete_account(customer_client)
 
-        deletion, placement = await asyncio.gather(
-            delete_account(client), post_order(client, build_order_body((item, 1)))
-        )
+    assert await run_in_lock_order(database, session, customer, placement, deletion) == [201, 409]
 
-        assert (deletion.status_code, placement.status_code) in {(204, 401), (409, 201)}
+
+async def test_concurrent_deletion_that_locks_first_refuses_placement(
+    customer_client, customer, item, database, session
+):
+    deletion = delete_account(customer_client)
+    placement = post_order(customer_client, build_order_body((item, 1)))
+
+    assert await run_in_lock_order(database, session, customer, deletion, placement) == [204, 401]
+
+
+async def test_concurrent_profile_edit_restores_nothing(
+    customer_client, customer, database, session
+):
+    edit = customer_client.patch("/me", json={"firstName": PERSONAL_VALUES["first_name"]})
+
+    await run_in_lock_order(database, session, customer, delete_account(customer_client), edit)
+
+    assert await find_personal_values(session) == set()
 
 
 async def test_staff_member_with_colleague_can_leave_during_order(

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from auvolant.users.models import Vehicle
 from auvolant.users.schemas import MAX_VEHICLE_COUNT
-from tests.support.orders import get_field_errors
+from tests.support.orders import create_order, get_field_errors
 
 CLIO = {"plate": "AB-123-CD", "colour": "blue", "model": "Clio"}
 
@@ -96,6 +96,12 @@ async def test_new_plate_in_full_list_replaces_least_recently_used(
     customer_client, full_plate_list, session
 ):
     await customer_client.put("/me/vehicle", json=CLIO)
+
+    assert await get_stored_plates(session) == {*full_plate_list[1:], "AB-123-CD"}
+
+
+async def test_vehicle_of_order_stays_within_limit(customer_client, item, full_plate_list, session):
+    await create_order(customer_client, item, vehicle=CLIO)
 
     assert await get_stored_plates(session) == {*full_plate_list[1:], "AB-123-CD"}
 

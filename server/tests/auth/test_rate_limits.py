@@ -89,7 +89,10 @@ async def test_forgot_sends_at_most_ten_emails(anonymous_client, stand_ins, cust
 
 
 @pytest.mark.usefixtures("low_address_limit")
-@pytest.mark.parametrize("path", ["/auth/signup", "/auth/signin", "/auth/forgot", "/auth/reset"])
+@pytest.mark.parametrize(
+    "path",
+    ["/auth/signup", "/auth/signin", "/auth/forgot", "/auth/reset", "/auth/accept-invitation"],
+)
 async def test_route_is_limited_per_address(anonymous_client, path):
     await exhaust_address_limit(anonymous_client, path)
 

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, DetailHeader, Footer, Screen, Text } from '@/components/core';
-import { spacing } from '@/constants';
+import { Button, DetailHeader, Footer, RingedIllustration, Screen, Text } from '@/components/core';
+import { type IllustrationName, spacing } from '@/constants';
+
+const ILLUSTRATION_SIZE = 88;
 
 interface AuthScreenProps {
+  /** For the short forms, which have room for it. */
+  illustration?: IllustrationName;
   title: string;
   subtitle: string;
   submitLabel: string;
@@ -16,6 +20,7 @@ interface AuthScreenProps {
 
 /** The layout of the forms that come before signing in. */
 export function AuthScreen({
+  illustration,
   title,
   subtitle,
   submitLabel,
@@ -34,6 +39,7 @@ export function AuthScreen({
         </Footer>
       }
     >
+      {illustration && <RingedIllustration name={illustration} tone="action" size={ILLUSTRATION_SIZE} />}
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {title}

@@ -30,9 +30,14 @@ function DetailsForm({ user }: { user: User }): ReactElement {
       phone: user.phone ? formatPhone(user.phone) : '',
     },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const { isSubmitting, submitForm } = useFormSubmit(form, async (values) => {
-    await updateProfile.mutateAsync({ ...values, phone: values.phone.trim() || null });
+    // The form may have started from a cached copy, so untouched fields are left out.
+    await updateProfile.mutateAsync({
+      lastName: dirtyFields.lastName ? values.lastName : undefined,
+      firstName: dirtyFields.firstName ? values.firstName : undefined,
+      phone: dirtyFields.phone ? values.phone : undefined,
+    });
     showToast({ type: 'success', title: t('details.saved') });
   });
 

@@ -10,7 +10,7 @@ export const account = {
   details: {
     title: 'Name and phone',
     email: 'Sign-in email',
-    visibility: 'A shop sees your first name, and your phone only during an order.',
+    visibility: 'Shops see your phone number only during an order.',
     save: 'Save',
     saved: 'Details saved',
   },

@@ -40,7 +40,7 @@ export const auth = {
   },
   forgot: {
     title: 'Forgot password',
-    subtitle: 'Enter the email of your account and we will send you a code to choose a new one.',
+    subtitle: 'Enter your email and we will send you a code to choose a new password.',
     action: 'Send code',
     hasCode: 'I already have a code',
   },

@@ -12,7 +12,7 @@ export const account: typeof english = {
   details: {
     title: 'Nom et téléphone',
     email: 'E-mail de connexion',
-    visibility: 'Le commerçant voit votre prénom, et votre numéro le temps d’une commande.',
+    visibility: 'Votre numéro n’est visible que pendant une commande.',
     save: 'Enregistrer',
     saved: 'Coordonnées enregistrées',
   },

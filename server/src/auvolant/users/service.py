@@ -42,18 +42,25 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email))
 
 
+def _require_open_account(user: User) -> None:
+    """The account can be deleted between the authentication of a request and its work."""
+    if user.deleted_at is not None:
+        raise UnauthorizedError(f"user_id={user.id} is deleted")
+
+
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the user's row, so that no write puts personal data back after an erasure."""
     user = await session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    if user.deleted_at is not None:
-        raise UnauthorizedError(f"user_id={user_id} is deleted")
+    _require_open_account(user)
     return user
 
 
 async def get_user_response(session: AsyncSession, user_id: UUID) -> UserResponse:
-    response = UserResponse.model_validate(await session.get_one(User, user_id))
+    user = await session.get_one(User, user_id)
+    _require_open_account(user)
+    response = UserResponse.model_validate(user)
     vehicles = await list_vehicles(session, user_id)
     response.vehicles = [VehicleResponse.model_validate(vehicle) for vehicle in vehicles]
     response.vehicle = response.vehicles[0] if vehicles else None
