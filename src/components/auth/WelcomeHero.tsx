@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   type SharedValue,
@@ -10,10 +10,10 @@ import Animated, {
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { Illustration, ImageTile } from '@/components/core';
-import { colors, durations, spacing } from '@/constants';
+import { colors, durations } from '@/constants';
 
+const MIN_SIZE = 140;
 const MAX_SIZE = 380;
-const MAX_WINDOW_HEIGHT_RATIO = 0.42;
 
 // Sizes and offsets from the centre are fractions of the picture's side.
 const CAR_SIZE = 0.46;
@@ -46,19 +46,22 @@ function OrbitTile({ tile, heroSize, progress }: OrbitTileProps): ReactElement {
   );
 }
 
-/** A car, and the goods of four shops that spread out around it. */
+/** A car, and the goods of four shops that spread out around it. Fills the height left over. */
 export function WelcomeHero(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(width - 2 * spacing.screen, height * MAX_WINDOW_HEIGHT_RATIO, MAX_SIZE);
+  const [size, setSize] = useState(MIN_SIZE);
   const progress = useSharedValue(0);
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.pulse, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
+  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSize(Math.min(layout.width, layout.height, MAX_SIZE));
+  }
+
   return (
-    <View aria-hidden style={[styles.hero, { minHeight: size }]}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
+    <View aria-hidden onLayout={updateSize} style={styles.hero}>
+      <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.layer}>
         <Defs>
           <RadialGradient id="welcome-glow">
             <Stop offset={0} stopColor={colors.action} stopOpacity={0.5} />
@@ -81,7 +84,7 @@ export function WelcomeHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  hero: { flexGrow: 1, minHeight: MIN_SIZE, alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute' },
   tile: { backgroundColor: colors.background },
 });

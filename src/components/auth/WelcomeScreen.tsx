@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Screen, Text } from '@/components/core';
 import { spacing } from '@/constants';
 
 import { WelcomeHero } from './WelcomeHero';
 
+/** Below this width the title takes four lines at the display size. */
+const DISPLAY_TITLE_MIN_WIDTH = 360;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
+  const { width } = useWindowDimensions();
   return (
     <Screen glow>
       <WelcomeHero />
@@ -17,7 +21,7 @@ export function WelcomeScreen(): ReactElement {
         <Text variant="heading" color="gold">
           {t('welcome.brand')}
         </Text>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={width < DISPLAY_TITLE_MIN_WIDTH ? 'title' : 'display'}>
           {t('welcome.title')}
         </Text>
         <Text color="secondary">{t('welcome.subtitle')}</Text>

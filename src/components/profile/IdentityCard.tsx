@@ -60,7 +60,7 @@ export function IdentityCard(): ReactElement {
           <Text variant="heading" numberOfLines={3}>
             {user.firstName} {user.lastName}
           </Text>
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
           {user.phone ? (
@@ -80,7 +80,7 @@ export function IdentityCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: spacing.xxs },
   skeletonLines: { flex: 1, gap: spacing.sm },
   role: { flexDirection: 'row', marginTop: spacing.xs },

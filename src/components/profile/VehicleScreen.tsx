@@ -138,5 +138,5 @@ export function VehicleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingVertical: spacing.xl },
+  preview: { alignItems: 'center', paddingVertical: spacing.xl, paddingHorizontal: spacing.xs },
 });

@@ -5,7 +5,7 @@ export const auth: typeof english = {
     brand: 'Auvolant',
     title: 'Vos commerçants, jusqu’à votre voiture.',
     subtitle:
-      'Commandez au prix de la boutique. Garez-vous, prévenez d’un geste, restez au volant.',
+      'Commandez au prix de la boutique. Sur place, un geste suffit et vous restez au volant.',
   },
   fields: {
     lastName: 'Nom',
@@ -34,7 +34,7 @@ export const auth: typeof english = {
     signInInstead: 'Se connecter avec cet e-mail',
   },
   signIn: {
-    title: 'Bon retour',
+    title: 'Ravis de vous revoir',
     subtitle: 'Clients et commerçants se connectent ici.',
     action: 'Se connecter',
     noAccount: 'Première visite ?',
@@ -49,7 +49,7 @@ export const auth: typeof english = {
     hasCode: 'J’ai déjà un code',
   },
   reset: {
-    title: 'Consultez vos e-mails',
+    title: 'Votre code arrive',
     subtitle: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé.',
     code: 'Code',
     codeHint: '8 chiffres, valable 30 minutes. Pensez à vérifier vos indésirables.',
