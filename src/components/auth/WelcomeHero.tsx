@@ -7,16 +7,18 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { Illustration, ImageTile } from '@/components/core';
-import { colors, durations } from '@/constants';
+import { applyOpacity, colors, durations, radii, sizes } from '@/constants';
 
 const MIN_SIZE = 140;
 const MAX_SIZE = 380;
 
 // Sizes and offsets from the centre are fractions of the picture's side.
 const CAR_SIZE = 0.46;
+const OUTER_RING_SIZE = 0.86;
+const INNER_RING_SIZE = 0.62;
+const GLOW_RADIUS = 0.24;
 const TILES = [
   { illustration: 'baguette-bread', size: 0.2, x: -0.35, y: -0.25, degrees: -10 },
   { illustration: 'bouquet', size: 0.2, x: 0.32, y: -0.31, degrees: 9 },
@@ -50,6 +52,7 @@ function OrbitTile({ tile, heroSize, progress }: OrbitTileProps): ReactElement {
 export function WelcomeHero(): ReactElement {
   const [size, setSize] = useState(MIN_SIZE);
   const progress = useSharedValue(0);
+  const glow = { offsetX: 0, offsetY: 0, blurRadius: GLOW_RADIUS * size, spreadDistance: GLOW_RADIUS * size, color: applyOpacity(colors.action, 0.36) };
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.pulse, easing: Easing.out(Easing.cubic) }));
@@ -61,17 +64,9 @@ export function WelcomeHero(): ReactElement {
 
   return (
     <View aria-hidden onLayout={updateSize} style={styles.hero}>
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.layer}>
-        <Defs>
-          <RadialGradient id="welcome-glow">
-            <Stop offset={0} stopColor={colors.action} stopOpacity={0.5} />
-            <Stop offset={1} stopColor={colors.action} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={50} cy={50} r={44} fill="url(#welcome-glow)" />
-        <Circle cx={50} cy={50} r={43} fill="none" stroke={colors.borderStrong} strokeWidth={0.3} />
-        <Circle cx={50} cy={50} r={31} fill="none" stroke={colors.border} strokeWidth={0.3} />
-      </Svg>
+      <View style={[styles.ring, styles.outerRing, { width: OUTER_RING_SIZE * size }]} />
+      <View style={[styles.ring, styles.innerRing, { width: INNER_RING_SIZE * size }]} />
+      <View style={[styles.glow, { boxShadow: [glow] }]} />
       {TILES.map((tile) => (
         <OrbitTile key={tile.illustration} tile={tile} heroSize={size} progress={progress} />
       ))}
@@ -86,5 +81,10 @@ export function WelcomeHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, minHeight: MIN_SIZE, alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute' },
+  ring: { position: 'absolute', aspectRatio: 1, borderRadius: radii.pill, borderWidth: sizes.border },
+  outerRing: { borderColor: colors.borderStrong },
+  innerRing: { borderColor: colors.border },
+  // Only its shadow shows: the car covers the view itself.
+  glow: { position: 'absolute', width: sizes.icon, aspectRatio: 1, borderRadius: radii.pill },
   tile: { backgroundColor: colors.background },
 });
