@@ -14,7 +14,9 @@ import { test } from './support/emptyServer';
 
 const NEW_PASSWORD = 'another2horse';
 
-test('a new customer sees no partner shops until the operator adds one', async ({ emptyServer }) => {
+test('a new customer sees no partner shops until the operator adds one', async ({
+  emptyServer,
+}) => {
   const { apiUrl } = emptyServer;
   const page = await emptyServer.openApp();
 
@@ -24,7 +26,13 @@ test('a new customer sees no partner shops until the operator adds one', async (
   await callApi('POST /admin/shops', {
     apiUrl,
     account: await signInSeededAccount('operator', apiUrl),
-    body: { name: 'Fournil de Lappe', category: 'bakery', address: '75011 Paris', lat: 48.854, lng: 2.372 },
+    body: {
+      name: 'Fournil de Lappe',
+      category: 'bakery',
+      address: '75011 Paris',
+      lat: 48.854,
+      lng: 2.372,
+    },
   });
   await page.reload();
   await expect(page.getByText('Fournil de Lappe')).toBeVisible();

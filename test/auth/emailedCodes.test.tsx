@@ -24,7 +24,10 @@ describe('Forgot password', () => {
     await pressButton('Send code');
 
     await waitFor(() =>
-      expect(getCurrentLocation()).toMatchObject({ pathname: '/reset-password', params: { email } }),
+      expect(getCurrentLocation()).toMatchObject({
+        pathname: '/reset-password',
+        params: { email },
+      }),
     );
   });
 

@@ -52,14 +52,17 @@ test('sends the fields and starts the session', async () => {
   });
 });
 
-test.each(['0692 00 00 00', '+33 (0)1 99 00 12 34'])('sends the phone %s as typed', async (phone) => {
-  const request = mockApi('POST /auth/signup', AUTH_RESPONSE);
+test.each(['0692 00 00 00', '+33 (0)1 99 00 12 34'])(
+  'sends the phone %s as typed',
+  async (phone) => {
+    const request = mockApi('POST /auth/signup', AUTH_RESPONSE);
 
-  await submitSignUp({ Phone: phone });
+    await submitSignUp({ Phone: phone });
 
-  await waitForSession();
-  expect(request.mock.calls[0]?.[0].body).toMatchObject({ phone });
-});
+    await waitForSession();
+    expect(request.mock.calls[0]?.[0].body).toMatchObject({ phone });
+  },
+);
 
 test.each([
   ['Last name', '  ', /^This field is required/],

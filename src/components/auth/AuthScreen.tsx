@@ -39,7 +39,9 @@ export function AuthScreen({
         </Footer>
       }
     >
-      {illustration && <RingedIllustration name={illustration} tone="action" size={ILLUSTRATION_SIZE} />}
+      {illustration && (
+        <RingedIllustration name={illustration} tone="action" size={ILLUSTRATION_SIZE} />
+      )}
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {title}

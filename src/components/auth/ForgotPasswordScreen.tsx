@@ -27,7 +27,7 @@ export function ForgotPasswordScreen(): ReactElement {
   return (
     <FormProvider {...form}>
       <AuthScreen
- illustration="key"
+        illustration="key"
         title={t('forgot.title')}
         subtitle={t('forgot.subtitle')}
         submitLabel={t('forgot.action')}

@@ -39,7 +39,7 @@ export function ResetPasswordScreen(): ReactElement {
   return (
     <FormProvider {...form}>
       <AuthScreen
- illustration="envelope"
+        illustration="envelope"
         title={t('reset.title')}
         subtitle={t('reset.subtitle', { email })}
         submitLabel={t('reset.action')}

@@ -52,7 +52,13 @@ function OrbitTile({ tile, heroSize, progress }: OrbitTileProps): ReactElement {
 export function WelcomeHero(): ReactElement {
   const [size, setSize] = useState(MIN_SIZE);
   const progress = useSharedValue(0);
-  const glow = { offsetX: 0, offsetY: 0, blurRadius: GLOW_RADIUS * size, spreadDistance: GLOW_RADIUS * size, color: applyOpacity(colors.action, 0.36) };
+  const glow = {
+    offsetX: 0,
+    offsetY: 0,
+    blurRadius: GLOW_RADIUS * size,
+    spreadDistance: GLOW_RADIUS * size,
+    color: applyOpacity(colors.action, 0.36),
+  };
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.pulse, easing: Easing.out(Easing.cubic) }));
@@ -81,7 +87,12 @@ export function WelcomeHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, minHeight: MIN_SIZE, alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute' },
-  ring: { position: 'absolute', aspectRatio: 1, borderRadius: radii.pill, borderWidth: sizes.border },
+  ring: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+  },
   outerRing: { borderColor: colors.borderStrong },
   innerRing: { borderColor: colors.border },
   // Only its shadow shows: the car covers the view itself.
