@@ -7,6 +7,7 @@ import type { MapViewProps } from '@/adapters/types';
 const mockAnimateToRegion = jest.fn();
 const mockRedraw = jest.fn();
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');

@@ -42,12 +42,13 @@ apiClient.defaults.adapter = handleRequest;
 
 let consoleMessages: string[] = [];
 
-// The sheet library ends its closing animation on a timer that no test can wrap in act().
-const SHEET_ACT_WARNING = 'An update to ForwardRef(ActionSheet) inside a test was not wrapped';
+// These library components end their animations on timers that no test can wrap in act().
+const ANIMATION_ACT_WARNING =
+  /^An update to (ForwardRef\(ActionSheet\)|Animated\(View\)|BottomTabView) inside a test/;
 
 function recordConsoleMessage(...values: unknown[]) {
   const message = format(...values);
-  if (!message.startsWith(SHEET_ACT_WARNING)) consoleMessages.push(message);
+  if (!ANIMATION_ACT_WARNING.test(message)) consoleMessages.push(message);
 }
 
 beforeEach(async () => {
