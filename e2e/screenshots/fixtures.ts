@@ -1,0 +1,92 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+
+import * as en from '@/locales/en';
+import * as fr from '@/locales/fr';
+
+import { test as endToEndTest } from '../support/fixtures';
+import { writeContactSheets } from './contactSheets';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const SETTLE_TIME_MS = 400;
+
+/**
+ * Browsers have no system text size, so this enlarges the text that a phone would enlarge. Icons,
+ * drawings and tab labels keep their size, as they do, or nearly do, on a phone.
+ */
+const LARGE_TEXT_STYLE = `
+  :is([dir='auto'], input, textarea):not([style*='material'], [role='img'] *, [role='tablist'] *) {
+    zoom: 2;
+  }`;
+
+type Namespace = keyof typeof en;
+
+interface ScreenshotFixtures {
+  /** Translates into the project's language. Keys start with their namespace: `cart:title`. */
+  t: TFunction<[Namespace, ...Namespace[]]>;
+  /** Checks the page with axe and saves it. French is also saved 320 wide, English at 200% text. */
+  capture: (page: Page, name: string) => Promise<void>;
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+export const test = endToEndTest.extend<ScreenshotFixtures>({
+  openApp: async ({ openApp }, provideFixture, { project }) => {
+    const locale = project.name === 'fr' ? 'fr-FR' : 'en-GB';
+    await provideFixture((options) => openApp({ locale, ...options }));
+  },
+
+  t: async ({ browserName: _browserName }, provideFixture, { project }) => {
+    const i18n = createInstance();
+    await i18n.init({
+      resources: { en, fr },
+      lng: project.name,
+      interpolation: { escapeValue: false },
+    });
+    await provideFixture(i18n.t);
+  },
+
+  capture: async ({ browserName: _browserName }, provideFixture, { project, title }) => {
+    const pathsByVariant = new Map<string, string[]>();
+
+    async function savePicture(page: Page, variant: string, name: string): Promise<void> {
+      const picturePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
+      await page.waitForTimeout(SETTLE_TIME_MS);
+      await page.screenshot({ path: picturePath });
+      pathsByVariant.set(variant, [...(pathsByVariant.get(variant) ?? []), picturePath]);
+    }
+
+    await provideFixture(async (page, name) => {
+      await savePicture(page, project.name, name);
+      expect.soft(await listSeriousViolations(page), `axe findings on ${name}`).toEqual([]);
+
+      if (project.name === 'fr') {
+        const viewport = page.viewportSize();
+        await page.setViewportSize(NARROW_VIEWPORT);
+        await savePicture(page, 'fr-320', name);
+        await page.setViewportSize(viewport ?? NARROW_VIEWPORT);
+      } else {
+        const style = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+        await savePicture(page, 'en-large-text', name);
+        await style.evaluate((element) => element.parentNode?.removeChild(element));
+      }
+    });
+
+    for (const [variant, paths] of pathsByVariant) {
+      const sheetName = `${title.replaceAll(/\W+/g, '-')}-${variant}`;
+      await writeContactSheets(paths, path.join(OUTPUT_DIRECTORY, 'sheets', sheetName));
+    }
+  },
+});
