@@ -12,6 +12,7 @@ import { createSearchMatcher } from '@/lib/search';
 import { ShopOverviewCard } from './ShopOverviewCard';
 
 const SHOP_CARD_HEIGHT = 204;
+const MIN_TILE_WIDTH = 100;
 
 interface ShopRow {
   shop: ShopOverview;
@@ -45,17 +46,20 @@ function OverviewTotals({ overview }: { overview: Overview }): ReactElement {
         icon="receipt-long"
         label={t('figures.orders')}
         value={formatNumber(overview.orderCount)}
+        style={styles.tile}
       />
       <StatTile
         icon="timer-off"
         label={t('figures.expired')}
         value={overview.expiryRate === null ? '–' : formatPercent(overview.expiryRate)}
+        style={styles.tile}
       />
       <StatTile
         icon={attentionCount > 0 ? 'flag' : 'check-circle'}
         color={attentionCount > 0 ? 'gold' : 'success'}
         label={t('figures.toCheck')}
         value={formatNumber(attentionCount)}
+        style={styles.tile}
       />
     </View>
   );
@@ -118,5 +122,6 @@ export function OverviewList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  totals: { flexDirection: 'row', gap: spacing.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { minWidth: MIN_TILE_WIDTH },
 });

@@ -52,13 +52,15 @@ export const OrderSummaryCard = memo(function OrderSummaryCard({
               {date} · {order.number}
             </Text>
           </View>
+        </View>
+        <View style={styles.row}>
+          <Text variant="caption" color="secondary" numberOfLines={2} style={styles.grow}>
+            {contents}
+          </Text>
           <Text variant="price" color="gold">
             {total}
           </Text>
         </View>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
-          {contents}
-        </Text>
         {order.isActive && (
           <View style={styles.actions}>
             <OrderStatusBadge order={order} />

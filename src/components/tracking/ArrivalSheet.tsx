@@ -21,12 +21,15 @@ export function ArrivalSheet({ order, visible, onClose }: OrderSheetProps): Reac
   const { t } = useTranslation('tracking');
   const queryClient = useQueryClient();
   const { data: user } = useMe();
-  const arrival = useOrderAction(order.id, 'arrive', { handledErrorCodes: ['validation_error'] });
   const form = useForm({ defaultValues: { vehicle: EMPTY_VEHICLE } });
   const [note, setNote] = useState('');
   const [pickedVehicle, setPickedVehicle] = useState<Vehicle | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const knownVehicle = pickedVehicle ?? order.vehicleSnapshot ?? user?.vehicle;
+  const arrival = useOrderAction(order.id, 'arrive', {
+    // Field errors have a place only while the vehicle fields are shown.
+    handledErrorCodes: knownVehicle ? [] : ['validation_error'],
+  });
 
   const { isSubmitting, submitForm } = useFormSubmit(form, async (values) => {
     const { plate, colour, model } = knownVehicle ?? values.vehicle;

@@ -10,7 +10,7 @@ import { getStoppingPoint } from '@/lib/geo';
 import { useShareSummary } from './useShareSummary';
 
 export function TrackingHeader({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation(['tracking', 'orders']);
+  const { t } = useTranslation('tracking');
   const { callPhone, openDirections } = useLinks();
   const shareSummary = useShareSummary(order);
   const { name, phone } = order.shop;
@@ -18,7 +18,7 @@ export function TrackingHeader({ order }: { order: Order }): ReactElement {
   return (
     <DetailHeader
       title={name}
-      subtitle={t('orders:orderNumber', { number: order.number })}
+      subtitle={t('subtitle', { number: order.number })}
       trailing={
         <>
           {!order.isActive && (

@@ -1,5 +1,6 @@
 export const tracking = {
   title: 'Order Tracking',
+  subtitle: 'Order {{number}}',
   callShop: 'Call the shop',
   callName: 'Call {{name}}',
   driveTo: 'Drive to {{name}}',
@@ -106,7 +107,7 @@ export const tracking = {
   arrival: {
     open: "I'm outside",
     enabledHint: 'Tap once you have parked',
-    disabledHint: 'Check in from your car once the order is ready',
+    disabledHint: 'Available as soon as the shop has packed it',
     title: 'Help staff find you',
     subtitle: 'They will bring your order to this vehicle.',
     vehicleNeeded: 'They need your plate and colour.',
@@ -116,7 +117,7 @@ export const tracking = {
   },
   parkingNote: {
     label: 'Parking note (optional)',
-    placeholder: 'Spot 4, by the bus stop…',
+    placeholder: 'Spot 4, on the corner…',
     suggestions: {
       inFront: 'In front',
       acrossStreet: 'Across the street',

@@ -5,7 +5,7 @@ export const operations: typeof english = {
   overview: {
     title: 'Activité',
     subtitle: 'Les commerces à surveiller d’abord',
-    search: 'Rechercher un nom ou une adresse',
+    search: 'Nom ou adresse',
     needsAttention: 'À surveiller',
     otherShops: 'Rien à signaler',
     suspended: 'Suspendu',
@@ -32,9 +32,9 @@ export const operations: typeof english = {
     long_wait: 'Attente longue',
   },
   board: {
-    online: 'Écran des commandes en ligne',
+    online: 'En ligne',
     lastOnline: 'Dernière connexion {{age}}',
-    neverOnline: 'Écran des commandes jamais ouvert',
+    neverOnline: 'Aucune connexion à ce jour',
   },
   lookup: {
     title: 'Recherche',

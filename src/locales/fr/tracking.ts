@@ -2,6 +2,7 @@ import type { tracking as english } from '../en/tracking';
 
 export const tracking: typeof english = {
   title: 'Suivi de commande',
+  subtitle: 'N°\u00A0{{number}}',
   callShop: 'Appeler le commerce',
   callName: 'Appeler {{name}}',
   driveTo: 'Aller chez {{name}}',
@@ -124,7 +125,7 @@ export const tracking: typeof english = {
   arrival: {
     open: 'Je suis devant',
     enabledHint: 'Appuyez une fois votre véhicule à l’arrêt',
-    disabledHint: 'Vous signalerez votre arrivée une fois la commande prête',
+    disabledHint: 'Disponible dès que la commande est prête',
     title: 'Aidez-nous à vous repérer',
     subtitle: 'Votre commande sera apportée à ce véhicule.',
     vehicleNeeded: 'Indiquez la plaque et la couleur de votre véhicule.',
@@ -134,7 +135,7 @@ export const tracking: typeof english = {
   },
   parkingNote: {
     label: 'Emplacement (facultatif)',
-    placeholder: 'Place 4, près de l’arrêt de bus…',
+    placeholder: 'Place 4, à l’angle…',
     suggestions: {
       inFront: 'Juste devant',
       acrossStreet: 'En face',
