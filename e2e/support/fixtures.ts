@@ -33,7 +33,9 @@ function buildStorageState({ token, user }: Account): BrowserContextOptions['sto
 function isAppProblem(message: ConsoleMessage): boolean {
   // Chromium itself logs every refused or failed request, which tests cause on purpose.
   const isNetworkLog = message.text().startsWith('Failed to load resource');
-  return ['error', 'warning'].includes(message.type()) && !isNetworkLog;
+  // Unlike a phone, it also refuses a haptic until the page has been tapped.
+  const isHapticLog = message.text().startsWith('Blocked call to navigator.vibrate');
+  return ['error', 'warning'].includes(message.type()) && !isNetworkLog && !isHapticLog;
 }
 
 /** Playwright's `test` with `openApp`. A console error or warning fails the test. */

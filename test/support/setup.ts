@@ -4,6 +4,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 
 import { apiClient } from '@/apis/client';
+import { durations } from '@/constants';
 import { setLiveStatus } from '@/hooks/useLiveStatus';
 import { synchroniseServerClock } from '@/lib/serverClock';
 import { useLanguageStore } from '@/store/language';
@@ -77,3 +78,6 @@ afterEach(() => {
     unexpectedRequests: [],
   });
 });
+
+// The sheet library does not clear its closing timer, which crashes Jest if it fires after teardown.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, durations.normal)));

@@ -32,7 +32,7 @@ export const tracking: typeof english = {
     },
     handed_over: {
       title: 'Bonne route\u00A0!',
-      message: 'Votre commande vous a été remise. À bientôt.',
+      message: 'Votre commande vous a été remise.',
     },
     refused: {
       title: 'Commande refusée',
