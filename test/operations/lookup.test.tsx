@@ -5,6 +5,7 @@ import { LookupScreen } from '@/components/operations/LookupScreen';
 import { buildOrder } from '@test/factories/order';
 import { buildErrorResponse, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
+import { waitForSheetToClose } from '@test/support/sheets';
 
 function buildEvent(overrides: Partial<OrderEvent>): OrderEvent {
   return {
@@ -86,6 +87,7 @@ test('shows the refund after a termination', async () => {
     events: [buildEvent({ kind: 'payment_released' })],
   });
   await userEvent.press(screen.getByRole('button', { name: 'Close and refund €9.00' }));
+  await waitForSheetToClose('Close order K7M2P9');
 
   expect(await screen.findByText('Money returned to the card')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
+import { waitForSheetToClose } from '@test/support/sheets';
 
 import { advanceSeconds, pollOrder, renderTracking } from './renderTracking';
 
@@ -187,6 +188,7 @@ describe('cancellation', () => {
 
     await pressButton('Cancel order');
     await pressButton('Yes, cancel it');
+    await waitForSheetToClose('Cancel this order?');
 
     expect(await screen.findByText('Being prepared')).toBeOnTheScreen();
     expect(screen.getAllByText('This order has changed in the meantime.')).not.toHaveLength(0);

@@ -4,6 +4,7 @@ import type { Order } from '@/apis/orders';
 import { buildOrder, getTimeFromNow } from '@test/factories/order';
 import { pressButton } from '@test/support/forms';
 import { mockApi } from '@test/support/mockApi';
+import { waitForSheetToClose } from '@test/support/sheets';
 
 import { advanceSeconds, pollOrder, renderTracking } from './renderTracking';
 
@@ -94,6 +95,7 @@ test('corrects the parking note', async () => {
   await pressButton('Edit the parking note');
   await userEvent.type(await screen.findByLabelText('Parking note (optional)'), '2');
   await pressButton('Update the shop');
+  await waitForSheetToClose('Where are you parked?');
 
   expect(await screen.findByText('spot 42')).toBeOnTheScreen();
   expect(request.mock.lastCall?.[0].body).toEqual({ parkingNote: 'spot 42' });
