@@ -8,6 +8,7 @@ import { Card, Divider, ImageTile, Row, Text } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLabels } from '@/hooks/useLabels';
+import { useLinks } from '@/hooks/useLinks';
 import { formatPhone } from '@/lib/phone';
 import { getTradeIllustration } from '@/lib/trades';
 
@@ -17,7 +18,8 @@ const MAP_HEIGHT = 120;
 
 export function PartnerSummary({ partner }: { partner: Partner }): ReactElement {
   const { t } = useTranslation(['admin', 'address']);
-  const { map, links } = useAdapters();
+  const { map } = useAdapters();
+  const { callPhone } = useLinks();
   const { formatDate } = useFormatters();
   const { getTradeLabel } = useLabels();
   const { id, name, lat, lng, phone } = partner;
@@ -62,7 +64,7 @@ export function PartnerSummary({ partner }: { partner: Partner }): ReactElement 
             <Row
               icon="call"
               label={t('staff.call', { phone: formatPhone(phone) })}
-              onPress={() => void links.callPhone(phone)}
+              onPress={() => callPhone(phone)}
             />
           )}
         </View>
