@@ -82,20 +82,20 @@ test('leads a new shop to its missing hours', async () => {
 });
 
 test('saves the preparation time', async () => {
-  mockShop();
+  const updateRequest = mockShop();
   await renderSettings();
 
-  await pressButton('Preparation time, 10 min');
+  await pressButton('Preparation time');
   await pressControl('20 min', 'radio');
 
-  expect(await screen.findByRole('button', { name: 'Preparation time, 20 min' })).toBeOnTheScreen();
+  await waitForRequestBody(updateRequest, { preparationMinutes: 20 });
 });
 
 test('removes the open order limit', async () => {
   const updateRequest = mockShop({ maxOpenOrders: 5 });
   await renderSettings();
 
-  await pressButton('Open order limit, 5 orders');
+  await pressButton('Open order limit');
   await pressControl('No limit', 'radio');
 
   await waitForRequestBody(updateRequest, { maxOpenOrders: null });

@@ -37,7 +37,7 @@ function ChoiceRow({
       <Row
         icon={icon}
         label={title}
-        value={formatOption(shop[field])}
+        description={formatOption(shop[field])}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet visible={isSheetVisible} onClose={closeSheet} title={title}>

@@ -53,7 +53,7 @@ function HoursForm({ shop }: { shop: Shop }): ReactElement {
               icon="auto-fix-high"
               tone="gold"
               label={t(`hours.presets.${key}`)}
-              description={ranges.map(formatRange).join(', ')}
+              description={ranges.map(formatRange).join('\n')}
               onPress={() => setEditedHours(setDayRanges([], days, ranges))}
             />
           ))}

@@ -27,7 +27,7 @@ export function PhoneRow({ shop }: { shop: Shop }): ReactElement {
       <Row
         icon="call"
         label={t('phone.title')}
-        value={storedPhone || t('notSet')}
+        description={storedPhone || t('notSet')}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

@@ -3,7 +3,7 @@ import type { admin as english } from '../en/admin';
 export const admin: typeof english = {
   title: 'Partenaires',
   subtitle: 'Les commerces et leurs équipes',
-  search: 'Rechercher un nom, une adresse',
+  search: 'Nom ou adresse',
   add: 'Ajouter un commerce',
   filters: { all: 'Tous', active: 'Actifs', suspended: 'Suspendus' },
   statuses: { active: 'Actif', suspended: 'Suspendu' },
@@ -17,7 +17,7 @@ export const admin: typeof english = {
   noMatch: {
     title: 'Aucun commerce trouvé',
     message: 'Essayez un autre nom, une autre rue ou un autre statut.',
-    action: 'Voir tous les commerces',
+    action: 'Tout afficher',
   },
   form: {
     newTitle: 'Nouveau commerce',
@@ -30,7 +30,7 @@ export const admin: typeof english = {
     createdMessage: 'Invitez maintenant son équipe.',
   },
   detail: {
-    title: 'Commerce partenaire',
+    title: 'Commerce',
     partnerSince: 'Partenaire depuis le {{date}}',
     inviteFirst: 'Invitez son équipe\u00A0: elle indiquera les horaires et ajoutera les articles.',
     staffCompletes: 'Son équipe voit les étapes restantes en se connectant.',
