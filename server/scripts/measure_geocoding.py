@@ -8,6 +8,7 @@ into a temporary database on the PostgreSQL server of DATABASE_URL.
 
 import asyncio
 import csv
+import logging
 import statistics
 import time
 from collections import Counter
@@ -16,6 +17,7 @@ from pathlib import Path
 from uuid import uuid4
 
 import httpx
+import structlog
 import typer
 
 from auvolant.adapters.clock import SystemClock
@@ -75,6 +77,7 @@ async def measure_shops(
 
 
 def report_measurements(shops_path: Path, address_paths: list[Path]) -> None:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     with shops_path.open(encoding="utf-8-sig", newline="") as file:
         shops = list(csv.DictReader(file))
     database_url = replace_database_name(DevSettings().database_url, f"auvolant_{uuid4().hex}")

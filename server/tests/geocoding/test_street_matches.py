@@ -68,6 +68,12 @@ async def test_suffix_selects_its_own_entrance(list_addresses, number):
     assert (match["lat"], match["matchPrecision"]) == (48.8533, "houseNumber")
 
 
+async def test_unknown_suffix_is_street_match_at_same_number(list_addresses):
+    match = (await list_addresses("12 z rue de la Roquette 75011"))[0]
+
+    assert (match["lat"], match["matchPrecision"]) == (48.8532, "street")
+
+
 async def test_unknown_number_gives_nearest_number_on_same_side(list_addresses):
     match = (await list_addresses("14 rue de la Roquette 75011"))[0]
 

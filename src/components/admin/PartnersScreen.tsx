@@ -118,6 +118,8 @@ export function PartnersScreen(): ReactElement {
         )}
       </View>
       <List
+        // LegendList sizes its row pool once, and warns when the data outgrows it.
+        key={`${status}/${shopCount}`}
         data={partners}
         keyExtractor={({ id }) => id}
         renderItem={renderPartner}

@@ -12,8 +12,9 @@ from auvolant.geocoding.text import (
 )
 
 # "12", "12 bis", "12B", and the first number of "12-14", "12/14" or "12 et 14".
+# A lone "r" is "rue", not a suffix.
 _HOUSE_NUMBER_PATTERN = re.compile(
-    r"\b(?P<number>\d{1,4}) ?(?P<suffix>bis|ter|quater|[a-ft])?\b(?!')"
+    r"\b(?P<number>\d{1,4}) ?(?P<suffix>bis|ter|quater|[a-qs-z])?\b(?!')"
     r"(?:(?: ?[-/&] ?| et | a | )\d{1,4} ?(?:bis|ter)?\b)*[ ,]*"
 )
 # Where a street name ends and details such as "bât. A" or "(face au 55)" begin.
