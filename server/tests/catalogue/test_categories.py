@@ -3,6 +3,7 @@ import pytest
 from auvolant.catalogue.limits import MAX_CATEGORY_COUNT
 from auvolant.catalogue.models import Category
 from tests.catalogue.helpers import get_categories, get_error_fields
+from tests.support.orders import create_order, get_order
 
 
 @pytest.fixture
@@ -115,3 +116,13 @@ async def test_items_deleted_with_their_category_keep_their_rows(
 
     assert await get_outline(merchant_client, shop) == []
     assert (await factory.reload(item)).deleted_at == clock.get_current_time()
+
+
+async def test_deleting_a_category_and_its_items_keeps_past_orders(
+    merchant_client, customer_client, category, item
+):
+    order = await create_order(customer_client, item)
+
+    await merchant_client.delete(f"/categories/{category.id}", params={"deleteItems": True})
+
+    assert await get_order(customer_client, order) == order

@@ -10,6 +10,7 @@ from zipfile import ZipFile
 import chardet
 from clevercsv import Detector
 from openpyxl import load_workbook
+from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
 
 from auvolant.errors import ApiError, InvalidInputError
 from auvolant.schemas import ApiModel
@@ -119,7 +120,8 @@ def _read_csv(content: bytes) -> list[Sheet]:
     ]
     if encoding is None:
         raise UnsupportedSpreadsheetError
-    text = content.decode(encoding, errors="replace")
+    # Old tills pad fields with NUL and end files with Ctrl-Z.
+    text = ILLEGAL_CHARACTERS_RE.sub("", content.decode(encoding, errors="replace"))
     return [Sheet(None, _collect_rows(_iterate_csv_records(text)))]
 
 

@@ -11,6 +11,7 @@ EQUIVALENT_FILES = {
     "excel_unicode_text": CLEAN_CSV.replace(";", "\t").encode("utf-16"),
     "comma_separated": 'name,price\nBœuf séché,"6,90"\n',
     "decomposed_accents": "nom;prix\nBœuf se\u0301che\u0301;6,90",
+    "control_characters": "nom;prix\r\nBœuf séché\x00;6,90\r\n\x1a",
     "separator_hint": f"sep=;\r\n{CLEAN_CSV}",
     "title_and_empty_rows": "Tarifs, janvier 2027\n\nPRIX TTC;Désignation\n;\n6,90;Bœuf séché\n\n",
     "title_of_two_cells": f"Boucherie Morel;Janvier\r\n{CLEAN_CSV}",
