@@ -103,6 +103,7 @@ export function useSaveItem(initialItem?: Item): UseMutationResult<Item, Error, 
       const item = savedItem.current
         ? await updateItem(savedItem.current.id, findChanges(savedItem.current, input))
         : await createItem(shopId, input);
+      // `input` wins, so that a retry is compared with what the form has already sent.
       savedItem.current = { ...item, ...input };
       if (photo) return uploadItemPhoto(item.id, photo);
       return photo === null ? removeItemPhoto(item.id) : item;

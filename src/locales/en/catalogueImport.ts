@@ -2,7 +2,7 @@ export const catalogueImport = {
   title: 'Import from my till',
   step: 'Step {{number}} of 3',
   file: {
-    headline: 'Your shop’s prices, without typing them',
+    headline: 'All your prices, with no typing',
     export: 'Export your products',
     exportHint: 'From your till or a spreadsheet. A name and a price with tax are enough.',
     check: 'Check the preview',

@@ -4,7 +4,7 @@ export const catalogueImport: typeof english = {
   title: 'Importer depuis ma caisse',
   step: 'Étape {{number}} sur 3',
   file: {
-    headline: 'Les prix de la boutique, sans les ressaisir',
+    headline: 'Tous vos prix, sans ressaisie',
     export: 'Exportez vos produits',
     exportHint: 'Depuis votre caisse ou un tableur. Un nom et un prix TTC suffisent.',
     check: 'Vérifiez l’aperçu',

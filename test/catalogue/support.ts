@@ -1,0 +1,41 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import type { Catalogue } from '@/apis/catalogue';
+import { buildCategory, buildItem } from '@test/factories/catalogue';
+import { buildShop } from '@test/factories/shop';
+import { mockApi } from '@test/support/mockApi';
+
+export const LOAF = buildItem();
+export const BAGUETTE = buildItem({ id: 'item-2', name: 'Baguette', priceCents: 130 });
+export const ECLAIR = buildItem({
+  id: 'item-3',
+  categoryId: 'category-2',
+  name: 'Éclair',
+  priceCents: 380,
+  barcode: '3250390001234',
+  available: false,
+});
+
+export const CATALOGUE: Catalogue = {
+  categories: [
+    buildCategory({ items: [LOAF, BAGUETTE] }),
+    buildCategory({ id: 'category-2', name: 'Gâteaux', sort: 1, items: [ECLAIR] }),
+  ],
+};
+
+export function mockCatalogue(response: object = CATALOGUE) {
+  mockApi('GET /shops/shop-1', buildShop());
+  return mockApi('GET /shops/shop-1/catalogue', response);
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
