@@ -4,11 +4,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
 import { buildCatalogue, buildItem } from '@test/factories/catalogue';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
+import { fillFields, pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
-import { CATALOGUE, fillField, LOAF, mockCatalogue, pressButton, pressControl } from './support';
+import { CATALOGUE, LOAF, mockCatalogue, pressControl } from './support';
 
 const LOAF_SWITCH = 'Available: Pain de campagne';
 
@@ -50,7 +51,7 @@ test('loads the catalogue on retry after a failure', async () => {
 test.each(['eclair', '325039'])('finds "Éclair" by searching for %p', async (query) => {
   await renderCatalogue();
 
-  await fillField('Search items', query);
+  fillFields({ 'Search items': query });
   await layOutLists();
 
   expect(listItemNames()).toEqual(['Éclair']);

@@ -3,11 +3,12 @@ import { screen } from '@testing-library/react-native';
 import type { ImportColumn, ImportReport } from '@/apis/catalogueFiles';
 import { ImportScreen } from '@/components/catalogue/import/ImportScreen';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
+import { pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
-import { pressButton, pressControl } from './support';
+import { pressControl } from './support';
 
 const IMPORT_ROUTE = 'POST /shops/shop-1/catalogue/import';
 

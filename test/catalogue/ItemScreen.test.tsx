@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { EditItemScreen, NewItemScreen } from '@/components/catalogue/item/ItemScreen';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
+import { fillFields, pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
-import { CATALOGUE, fillField, LOAF, mockCatalogue, pressButton, pressControl } from './support';
+import { CATALOGUE, LOAF, mockCatalogue, pressControl } from './support';
 
 async function renderFilledNewItem(catalogue = CATALOGUE) {
   const adapters = createFakeAdapters();
@@ -13,8 +14,8 @@ async function renderFilledNewItem(catalogue = CATALOGUE) {
   mockCatalogue(catalogue);
   const request = mockApi('POST /shops/shop-1/items', LOAF);
   await renderApp(<NewItemScreen />, { role: 'merchant', adapters });
-  await fillField('Name', 'Brioche');
-  await fillField('Price', '3,8');
+  await screen.findByLabelText('Name');
+  fillFields({ Name: 'Brioche', Price: '3,8' });
   return request;
 }
 
@@ -60,7 +61,7 @@ test.each([
   ['', 'This field is required.'],
 ])('shows a field error for the price %p', async (price, message) => {
   const request = await renderFilledNewItem();
-  await fillField('Price', price);
+  fillFields({ Price: price });
 
   await pressButton('Add to the catalogue');
 
@@ -71,7 +72,7 @@ test.each([
 test('shows the price per litre while the quantity is typed', async () => {
   await renderFilledNewItem();
 
-  await fillField('Net quantity', '50');
+  fillFields({ 'Net quantity': '50' });
   await pressControl('radio', 'cl');
 
   expect(screen.getByText(/€7.60\/L/)).toBeOnTheScreen();
@@ -121,7 +122,8 @@ test('puts the item in a category created from the form', async () => {
   mockApi('POST /shops/shop-1/categories', category);
   mockCatalogue({ categories: [category] });
   await pressButton('New category');
-  await fillField('Category name', 'Brioches');
+  await screen.findByLabelText('Category name');
+  fillFields({ 'Category name': 'Brioches' });
   await pressButton('Create the category');
   await screen.findByRole('radio', { name: 'Brioches', checked: true });
 
@@ -168,7 +170,8 @@ test('explains why a photo is refused', async () => {
 test('sends only the edited fields of an existing item', async () => {
   const request = mockApi('PATCH /items/item-1', LOAF);
   await renderExistingItem('item-1');
-  await fillField('Price', '5');
+  await screen.findByLabelText('Price');
+  fillFields({ Price: '5' });
 
   await pressButton('Save');
 

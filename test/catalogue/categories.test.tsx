@@ -7,11 +7,12 @@ import {
   ItemOrderScreen,
 } from '@/components/catalogue/categories/ReorderScreens';
 import { buildCatalogue } from '@test/factories/catalogue';
+import { fillFields, pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
-import { CATALOGUE, fillField, mockCatalogue, pressButton, pressControl } from './support';
+import { CATALOGUE, mockCatalogue, pressControl } from './support';
 
 async function renderScreen(element: ReactElement, catalogue = CATALOGUE) {
   mockCatalogue(catalogue);
@@ -37,7 +38,8 @@ test('renames a category', async () => {
   const request = mockApi('PATCH /categories/category-1', { id: 'category-1' });
   await pressButton('Pains');
   await pressButton('Rename');
-  await fillField('Category name', ' Au levain ');
+  await screen.findByLabelText('Category name');
+  fillFields({ 'Category name': ' Au levain ' });
 
   await pressButton('Save');
 
@@ -47,7 +49,8 @@ test('renames a category', async () => {
 test('refuses the name of another category', async () => {
   await renderScreen(<CategoriesScreen />);
   await pressButton('New category');
-  await fillField('Category name', 'pains');
+  await screen.findByLabelText('Category name');
+  fillFields({ 'Category name': 'pains' });
 
   await pressButton('Create the category');
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Catalogue } from '@/apis/catalogue';
 import { buildCategory, buildItem } from '@test/factories/catalogue';
@@ -29,13 +29,5 @@ export function mockCatalogue(response: object = CATALOGUE) {
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp) {
-  return pressControl('button', name);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
