@@ -4,7 +4,8 @@ import {
   type LegendListRef,
   type LegendListRenderItemProps,
 } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,20 +35,35 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 }
 
 /**
+ * Holds back new data while another screen covers this one. A row that mounts in a hidden screen
+ * measures zero, so LegendList would go on to mount every row.
+ */
+function useDataWhileFocused<Data>(data: Data): Data {
+  const isFocused = useIsFocused();
+  const [heldData, setHeldData] = useState<Data | null>(null);
+  if (isFocused && heldData !== null) setHeldData(null);
+  if (!isFocused && heldData === null) setHeldData(data);
+  return isFocused ? data : (heldData ?? data);
+}
+
+/**
  * A virtualised list with the screen's margins and pull to refresh, for `<Screen scroll={false}>`.
  * A row renders again only when its item or `extraData` changes.
  */
 export function List<Item>({
+  data,
   gap = spacing.md,
   onRefresh,
   contentContainerStyle,
   ...listProps
 }: ListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const shownData = useDataWhileFocused(data);
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <LegendList
+      data={shownData}
       recycleItems={false}
       // Anchoring the rows would push a banner that appears in the header out of view.
       maintainVisibleContentPosition={false}
