@@ -21,7 +21,6 @@ class Label:
 YES_LABEL = Label("yes", "oui")
 NO_LABEL = Label("no", "non")
 NO_ALLERGEN_LABEL = Label("none", "aucun")
-DEFAULT_CATEGORY_LABEL = Label("Other", "Divers")
 
 ALLERGEN_LABELS = {
     Allergen.GLUTEN: Label("gluten", "gluten"),

@@ -78,7 +78,7 @@ async def test_new_item_without_category_goes_to_a_default_one(merchant_client, 
     categories = await get_categories(merchant_client, shop)
     assert [(entry["name"], len(entry["items"])) for entry in categories] == [
         ("Pains", 1),
-        ("Other", 1),
+        ("Divers", 1),
     ]
 
 

@@ -24,6 +24,8 @@ from auvolant.catalogue.schemas import CatalogueResponse, CategoryResponse, Item
 
 ColumnValues = dict[str, Any]
 
+# French whatever the importing user's language, since the shop's customers read it.
+DEFAULT_CATEGORY_NAME = "Divers"
 _ITEM_ATTRIBUTES = FIELDS_BY_ATTRIBUTE.keys() - {"category_name"}
 _NEW_ITEM_DEFAULTS = {"description": "", "available": True, "age_restricted": False}
 
@@ -89,8 +91,8 @@ class PlanBuilder:
         category.next_item_sort += 1
         return {"category_id": category.id, "sort": category.next_item_sort - 1}
 
-    def add_new_item(self, row: ValidRow, default_category_name: str) -> None:
-        category_name = row.values.category_name or default_category_name
+    def add_new_item(self, row: ValidRow) -> None:
+        category_name = row.values.category_name or DEFAULT_CATEGORY_NAME
         self.plan.new_items.append(
             dict.fromkeys(_ITEM_ATTRIBUTES)
             | _NEW_ITEM_DEFAULTS
@@ -150,7 +152,6 @@ def build_plan(
     catalogue: CatalogueResponse,
     valid_rows: list[ValidRow],
     rejected_rows: list[RejectedRow],
-    default_category_name: str,
 ) -> ImportPlan:
     items = [(item, category) for category in catalogue.categories for item in category.items]
     item_identities = [ProductIdentity.from_values(item, category.name) for item, category in items]
@@ -171,7 +172,7 @@ def build_plan(
         elif row.number in matches:
             builder.add_matched_item(row, *items[matches[row.number]])
         else:
-            builder.add_new_item(row, default_category_name)
+            builder.add_new_item(row)
     plan.report.rejected.extend(rejected_rows)
     plan.report.rejected.sort(key=lambda rejection: rejection.row_number)
 

@@ -18,7 +18,6 @@ from auvolant.catalogue.importing.schemas import ColumnMapping, ImportColumnsRes
 from auvolant.catalogue.importing.storage import write_plan
 from auvolant.catalogue.queries import load_catalogue
 from auvolant.catalogue.transactions import commit_catalogue_change, lock_catalogue
-from auvolant.catalogue.vocabulary import DEFAULT_CATEGORY_LABEL
 from auvolant.errors import PayloadTooLargeError
 from auvolant.shops.access import require_shop_staff
 
@@ -63,7 +62,6 @@ async def import_catalogue_file(
         await load_catalogue(session, shop_id),
         valid_rows,
         rejected_rows,
-        DEFAULT_CATEGORY_LABEL.translate(caller.language),
     )
     if not dry_run and valid_rows:
         await write_plan(session, plan)
