@@ -11,7 +11,8 @@ import { ItemActionsSheet } from './ItemActionsSheet';
 import { ALL_ITEMS, buildListRows, type ItemFilter, type ListRow } from './itemFilter';
 import { ItemFilterChips } from './ItemFilterChips';
 
-const ESTIMATED_ROW_HEIGHT = 73;
+/** Low on purpose: it sizes LegendList's pool of rows, which an import can fill at once. */
+const ESTIMATED_ROW_HEIGHT = 32;
 
 interface CatalogueListProps {
   catalogue: Catalogue;
