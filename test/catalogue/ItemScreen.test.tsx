@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { EditItemScreen, NewItemScreen } from '@/components/catalogue/item/ItemScreen';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
@@ -32,7 +32,7 @@ async function saveNewItem() {
 async function choosePhoto() {
   await pressButton('Add a photo');
   await pressButton('Take a photo');
-  await screen.findByRole('button', { name: 'Change the photo' });
+  await waitFor(() => expect(screen.queryByText('Take a photo')).toBeNull());
 }
 
 test('creates an item from a name and a typed price', async () => {
