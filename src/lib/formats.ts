@@ -1,5 +1,8 @@
 // Hermes has Intl.NumberFormat and Intl.DateTimeFormat, but not Intl.RelativeTimeFormat or
 // Intl.DurationFormat, and its `unit` style differs between platforms.
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
+
 import { i18n, type Language } from '@/locales/i18n';
 
 /** An ISO 8601 string, milliseconds since the epoch, or a Date. */
@@ -73,8 +76,8 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatAge(elapsedMs: number): string {
-    const minutes = Math.floor(elapsedMs / 60_000);
-    const hours = Math.floor(minutes / 60);
+    const minutes = millisecondsToMinutes(elapsedMs);
+    const hours = millisecondsToHours(elapsedMs);
     if (minutes < 1) {
       return t('age.justNow');
     }
