@@ -3,7 +3,7 @@ import type { IllustrationName } from '@/constants';
 /** French and English keywords, comma-separated, in the singular and with no accents. */
 export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   'baguette-bread': 'baguette, ficelle, flute, tradition',
-  bread: 'pain, miche, brioche, biscotte, bread, loaf',
+  bread: 'pain, miche, tourte de seigle, brioche, biscotte, bread, loaf',
   croissant:
     'croissant, viennoiserie, pain au chocolat, pain aux raisins, pain suisse, chocolatine, chausson',
   flatbread: 'fougasse, focaccia, pita, tortilla, wrap',
@@ -26,9 +26,9 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   candy: 'bonbon, confiserie, caramel, nougat, guimauve, sucre, candy, sugar',
   'ice-cream': 'glace, sorbet, creme glacee, ice cream',
   'honey-pot': 'miel, honey',
-  jar: 'confiture, compote, moutarde, mayonnaise, sauce, rillettes, terrine, tapenade, foie gras, jam',
+  jar: 'confiture, creme de marrons, houmous, compote, moutarde, mayonnaise, sauce, rillettes, terrine, tapenade, foie gras, jam',
   'cheese-wedge':
-    'fromage, comte, brie, camembert, roquefort, chevre, tomme, emmental, gruyere, reblochon, morbier, cantal, beaufort, raclette, mozzarella, parmesan, crottin, bleu, munster, cheese',
+    'fromage, pates pressees, pates molles, comte, brie, camembert, roquefort, chevre, tomme, emmental, gruyere, reblochon, morbier, cantal, beaufort, raclette, mozzarella, parmesan, crottin, bleu, munster, cheese',
   butter: 'beurre, margarine, butter',
   'glass-of-milk': 'lait, creme fraiche, cremerie, milk',
   'bowl-with-spoon': 'yaourt, fromage blanc, faisselle, cereale, muesli, yogurt, cereal',
@@ -42,7 +42,8 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   fish: 'poisson, saumon, cabillaud, thon, dorade, daurade, sole, truite, sardine, maquereau, lotte, fish, salmon, tuna',
   shrimp: 'crevette, gambas, langoustine, shrimp, prawn',
   crab: 'crabe, tourteau, homard, crab, lobster',
-  oyster: 'huitre, moule, coquille, saint jacques, palourde, bulot, oyster, mussel',
+  oyster:
+    'huitre, fruits de mer, noix de saint, moule, coquille, saint jacques, palourde, bulot, oyster, mussel',
   'red-apple': 'pomme, fruit, apple',
   pear: 'poire, pear',
   banana: 'banane, banana',
@@ -81,7 +82,7 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   'cooked-rice': 'riz, semoule, quinoa, rice',
   'sheaf-of-rice': 'farine, flour',
   'canned-food': 'conserve',
-  salt: 'sel, poivre, epice, salt, spice',
+  salt: 'sel, fleur de sel, poivre, epice, salt, spice',
   'hot-beverage': 'cafe, expresso, chocolat chaud, coffee',
   'teacup-without-handle': 'the vert, the noir, tisane, infusion, tea',
   droplet: 'eau, serum physiologique, water',
@@ -114,5 +115,6 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   'nut-and-bolt': 'vis, boulon, clou, cheville, screw',
   paintbrush: 'peinture, pinceau, paint',
   'wrapped-gift': 'coffret, cadeau, gift',
+  envelope: 'carte, card',
   basket: 'panier, basket',
 };

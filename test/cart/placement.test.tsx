@@ -116,7 +116,7 @@ test('says why the cart is empty when its only item is unavailable', async () =>
   await pressPlaceOrder();
 
   expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
-  expect(screen.getByText('Pain de campagne: no longer available, removed')).toBeOnTheScreen();
+  expect(screen.getByText('• Pain de campagne: no longer available, removed')).toBeOnTheScreen();
 });
 
 test.each([

@@ -2,7 +2,15 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ImageTile, Sheet, Stepper, Text, Touchable } from '@/components/core';
+import {
+  Button,
+  ImageTile,
+  Sheet,
+  Stepper,
+  Text,
+  Touchable,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CartLine } from '@/lib/cart';
@@ -22,6 +30,7 @@ export const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps): ReactElement {
   const { t } = useTranslation('cart');
   const { formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   // Null while the note's sheet is closed.
   const [typedNote, setTypedNote] = useState<string | null>(null);
 
@@ -36,7 +45,7 @@ export const CartLineRow = memo(function CartLineRow({
       <Touchable
         scaleOnPress={false}
         onPress={() => setTypedNote(line.note)}
-        style={styles.summary}
+        style={[styles.summary, isTextLarge && styles.fullWidth]}
       >
         <ImageTile
           illustration={getItemIllustration(line.name, line.categoryName, trade)}
@@ -93,5 +102,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
 });

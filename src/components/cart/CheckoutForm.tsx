@@ -16,6 +16,8 @@ import {
   Screen,
   SkeletonCards,
   SwitchRow,
+  useIsTextLarge,
+  waitForSheetToClose,
 } from '@/components/core';
 import { useCheckout } from '@/hooks/useCheckout';
 import type { PlaceOrderMutation } from '@/hooks/usePlaceOrder';
@@ -93,20 +95,26 @@ export function CheckoutForm({
   const isShopGone = isApiError(shopError, 'not_found');
   const closedShop = shop?.isOpen === false && !isShopGone ? shop : null;
 
-  function confirmChanges(): void {
+  // With large text, the total and the caption would leave too little room above the footer.
+  const isTextLarge = useIsTextLarge();
+  const total = <CartTotal totalCents={request.expectedTotalCents} />;
+
+  async function confirmChanges(): Promise<void> {
+    placement.reset();
     dismissCartChanges();
+    await waitForSheetToClose();
     onPlaceOrder(request);
   }
 
   const footer = (
-    <Footer caption={t('placeOrderCaption')}>
+    <Footer caption={isTextLarge ? undefined : t('placeOrderCaption')}>
       {isShopGone && <Banner tone="danger" icon="block" title={t('shops:notFound.title')} />}
       {closedShop ? (
         <ClosedShopBanner shop={closedShop} />
       ) : (
         <PlacementError error={placement.error} />
       )}
-      <CartTotal totalCents={request.expectedTotalCents} />
+      {!isTextLarge && total}
       <Button
         label={t('placeOrder')}
         disabled={isShopGone || closedShop !== null}
@@ -160,11 +168,12 @@ export function CheckoutForm({
           onValueChange={(allowMissingItems) => setCheckoutChoices({ allowMissingItems })}
         />
       </RowGroup>
+      {isTextLarge && total}
       <CartChangesSheet
         visible={placement.data?.outcome === 'cart_changed'}
         totalCents={request.expectedTotalCents}
         onClose={placement.reset}
-        onConfirm={confirmChanges}
+        onConfirm={() => void confirmChanges()}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceOrderRequest } from '@/apis/placement';
-import { Chip, ChipRow, OptionCard, Section, Text } from '@/components/core';
+import { Chip, ChipRow, OptionCard, Section, Text, useIsTextLarge } from '@/components/core';
 import { spacing } from '@/constants';
 import type { Checkout } from '@/hooks/useCheckout';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -69,13 +69,19 @@ export function PaymentSection({ checkout }: { checkout: Checkout }): ReactEleme
   const { t } = useTranslation('cart');
   const { formatMoney } = useFormatters();
   const { isCardOffered, unmetCardMinimumCents, request } = checkout;
+  const isSideBySide = !useIsTextLarge() && isCardOffered;
+  const optionProps = { stacked: isSideBySide, style: isSideBySide && styles.option };
 
   return (
     <Section title={t('payment.title')}>
-      <View role="radiogroup" aria-label={t('payment.title')} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('payment.title')}
+        style={[styles.options, isSideBySide && styles.row]}
+      >
         {isCardOffered && (
           <OptionCard
-            stacked
+            {...optionProps}
             icon="credit-card"
             title={t('payment.cardInApp')}
             description={
@@ -86,17 +92,15 @@ export function PaymentSection({ checkout }: { checkout: Checkout }): ReactEleme
             disabled={unmetCardMinimumCents !== null}
             selected={request.paymentMethod === 'card_in_app'}
             onPress={() => setCheckoutChoices({ paymentMethod: 'card_in_app' })}
-            style={styles.option}
           />
         )}
         <OptionCard
-          stacked={isCardOffered}
+          {...optionProps}
           icon="payments"
           title={t('payment.payAtCar')}
           description={t('payment.payAtCarDetail')}
           selected={request.paymentMethod === 'pay_at_car'}
           onPress={() => setCheckoutChoices({ paymentMethod: 'pay_at_car' })}
-          style={styles.option}
         />
       </View>
       {request.paymentMethod === 'pay_at_car' && <CarPaymentChoices request={request} />}
@@ -105,6 +109,7 @@ export function PaymentSection({ checkout }: { checkout: Checkout }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.md },
+  options: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   option: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones } from '@/constants';
 
+import { useIsScreenNarrow, useIsTextLarge } from './breakpoints';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -34,6 +35,16 @@ export function Banner({
   onPress,
   style,
 }: BannerProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const isActionStacked = useIsScreenNarrow() || isTextLarge;
+  const actionButton = action && (
+    <Button
+      {...action}
+      variant="ghost"
+      size="small"
+      style={isActionStacked ? styles.stackedAction : styles.action}
+    />
+  );
   return (
     <Card tone={tone} onPress={onPress} aria-live="polite" style={[styles.banner, style]}>
       <Icon
@@ -48,8 +59,9 @@ export function Banner({
             {message}
           </Text>
         ) : null}
+        {isActionStacked && actionButton}
       </View>
-      {action && <Button {...action} variant="ghost" size="small" style={styles.action} />}
+      {!isActionStacked && actionButton}
       {onPress && <Icon name="chevron-right" size={sizes.iconLarge} />}
     </Card>
   );
@@ -63,5 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
   },
   text: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -spacing.sm },
   action: { maxWidth: '40%', paddingHorizontal: spacing.sm, marginRight: -spacing.sm },
 });

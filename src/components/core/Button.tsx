@@ -92,6 +92,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radii.pill,
     paddingHorizontal: spacing.lg,

@@ -14,6 +14,11 @@ const CLOSE_ANIMATION = { duration: durations.fast };
 /** iOS cannot present a modal while another is being dismissed, so a sheet waits for this time. */
 let earliestOpenTime = 0;
 
+/** Await it between closing a sheet and presenting something native, such as card entry. */
+export function waitForSheetToClose(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durations.normal));
+}
+
 interface SheetProps {
   visible: boolean;
   /** The user asked to close: the sheet stays open until `visible` is false. */

@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { useIsScreenNarrow, useIsTextLarge } from './breakpoints';
 export { Button } from './Button';
 export { Card, Divider } from './Card';
 export { Checkbox } from './Checkbox';
@@ -27,7 +28,7 @@ export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
+export { Sheet, waitForSheetToClose } from './Sheet';
 export { Skeleton, SkeletonCards, SkeletonGroup } from './Skeleton';
 export { StatTile } from './StatTile';
 export { Stepper } from './Stepper';

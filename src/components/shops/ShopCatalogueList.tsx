@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -15,6 +15,8 @@ const CHIP_BAR_HEIGHT = sizes.touchTarget + spacing.sm;
 
 interface ShopCatalogueListProps {
   rows: CatalogueRow[];
+  /** A new search text scrolls the results back to the top. */
+  query: string | null;
   trade: string;
   /** Scrolls away above the category chips. Without it there are no chips, as in search results. */
   hero?: ReactNode;
@@ -28,6 +30,7 @@ interface ShopCatalogueListProps {
 
 export function ShopCatalogueList({
   rows,
+  query,
   trade,
   hero,
   isHeroHidden,
@@ -44,6 +47,10 @@ export function ShopCatalogueList({
   const isMotionReduced = useReducedMotion();
   const [currentHeadingId, setCurrentHeadingId] = useState<string>();
   const headings = useMemo(() => rows.filter((row) => row.type === 'heading'), [rows]);
+
+  useEffect(() => {
+    if (query) void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     // Row positions start under the chips, which is also where the pinned chips end.

@@ -123,6 +123,7 @@ export function ShopDetail({ shop, onRefreshShop }: ShopDetailProps): ReactEleme
         // Results start from the top, and so does the catalogue after a search.
         key={isSearching ? 'results' : 'catalogue'}
         rows={rows}
+        query={query}
         trade={shop.category}
         hero={isSearching ? undefined : hero}
         isHeroHidden={isHeroHidden}

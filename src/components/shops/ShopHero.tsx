@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Badge, Banner, Icon, Illustration, ImageTile, Text, Touchable } from '@/components/core';
+import {
+  Badge,
+  Banner,
+  Icon,
+  Illustration,
+  ImageTile,
+  Text,
+  Touchable,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShopStatus } from '@/hooks/useShopStatus';
@@ -19,6 +28,12 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   const status = useShopStatus(shop);
   const [areHoursVisible, setAreHoursVisible] = useState(false);
   const illustration = getTradeIllustration(shop.category);
+  const isTextLarge = useIsTextLarge();
+  const picture = shop.coverPhotoUrl ? (
+    <ImageTile illustration={illustration} photoUrl={shop.coverPhotoUrl} size={PICTURE_SIZE} />
+  ) : (
+    <Illustration name={illustration} size={PICTURE_SIZE} />
+  );
 
   return (
     <View>
@@ -31,15 +46,7 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
             {shop.address}
           </Text>
         </View>
-        {shop.coverPhotoUrl ? (
-          <ImageTile
-            illustration={illustration}
-            photoUrl={shop.coverPhotoUrl}
-            size={PICTURE_SIZE}
-          />
-        ) : (
-          <Illustration name={illustration} size={PICTURE_SIZE} />
-        )}
+        {!isTextLarge && picture}
       </View>
       <Touchable
         scaleOnPress={false}

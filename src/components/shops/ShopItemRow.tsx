@@ -2,7 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, IconButton, ImageTile, Stepper, Text, Touchable } from '@/components/core';
+import {
+  Badge,
+  IconButton,
+  ImageTile,
+  Stepper,
+  Text,
+  Touchable,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { colors, opacities, sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { buildCartLine, type CartLine } from '@/lib/cart';
@@ -28,6 +37,8 @@ export const ShopItemRow = memo(function ShopItemRow({
 }: ShopItemRowProps): ReactElement {
   const { t } = useTranslation('shops');
   const formatters = useFormatters();
+  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsScreenNarrow();
   const cartLine = useCartLine(item.id);
   const detail = formatUnitPrice(item, formatters) ?? item.description;
   const price = formatters.formatMoney(item.priceCents);
@@ -63,11 +74,14 @@ export const ShopItemRow = memo(function ShopItemRow({
         onPress={() => onOpen(item.id)}
         style={styles.summary}
       >
-        <ImageTile
-          illustration={getItemIllustration(item.name, categoryName, trade)}
-          photoUrl={item.photoUrl}
-          style={!item.available && styles.soldOutTile}
-        />
+        {!isTextLarge && (
+          <ImageTile
+            size={isNarrow ? sizes.tileSmall : sizes.tile}
+            illustration={getItemIllustration(item.name, categoryName, trade)}
+            photoUrl={item.photoUrl}
+            style={!item.available && styles.soldOutTile}
+          />
+        )}
         <View style={styles.text}>
           <Text variant="bodyStrong" color={item.available ? 'primary' : 'muted'} numberOfLines={3}>
             {item.name}

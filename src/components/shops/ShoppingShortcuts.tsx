@@ -8,7 +8,7 @@ import { OrderAgainButton } from '@/components/cart/OrderAgainButton';
 import { Banner, Card, ImageTile, Text } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePastOrders } from '@/hooks/useOrders';
+import { useActiveOrders, usePastOrders } from '@/hooks/useOrders';
 import { getItemCount, getTotalCents } from '@/lib/cart';
 import { getItemIllustration } from '@/lib/itemIllustration';
 import { useCartStore } from '@/store/cart';
@@ -31,18 +31,20 @@ export function CartBanner(): ReactElement | null {
   );
 }
 
-/** Offers the last collected order, preferring one whose shop is open. */
+/** Offers the last collected order from a shop with no order in progress, preferably an open one. */
 export function LastOrderCard({ shops }: { shops: Shop[] }): ReactElement | null {
   const pastOrders = usePastOrders().data ?? [];
+  const activeShopIds = useActiveOrders().data?.map((order) => order.shopId) ?? [];
   const findShop = (shopId: string): Shop | undefined => shops.find(({ id }) => id === shopId);
   const orders = pastOrders.filter(
-    ({ status, shopId }) => status === 'handed_over' && findShop(shopId),
+    ({ status, shopId }) =>
+      status === 'handed_over' && findShop(shopId) && !activeShopIds.includes(shopId),
   );
   const order = orders.find(({ shopId }) => findShop(shopId)?.isOpen) ?? orders[0];
   if (!order) return null;
 
   return (
-    <Card tone="gold" style={styles.card}>
+    <Card tone="action" style={styles.card}>
       <View style={styles.summary}>
         <ImageTile
           illustration={getItemIllustration(
@@ -53,7 +55,7 @@ export function LastOrderCard({ shops }: { shops: Shop[] }): ReactElement | null
           size={sizes.tileSmall}
         />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {order.shop.name}
           </Text>
           <Text variant="small" color="muted" numberOfLines={2}>
@@ -61,7 +63,7 @@ export function LastOrderCard({ shops }: { shops: Shop[] }): ReactElement | null
           </Text>
         </View>
       </View>
-      <OrderAgainButton order={order} variant="gold" size="small" style={styles.button} />
+      <OrderAgainButton order={order} size="small" style={styles.button} />
     </Card>
   );
 }

@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/context';
-import {
-  ErrorState,
-  Header,
-  List,
-  OfflineBanner,
-  Screen,
-  SegmentedControl,
-  SkeletonCards,
-} from '@/components/core';
+import { ErrorState, Header, List, OfflineBanner, Screen, SkeletonCards } from '@/components/core';
 import { ActiveOrderBanner } from '@/components/orders/ActiveOrderBanner';
 import { spacing } from '@/constants';
 import { useDevicePosition } from '@/hooks/useDevicePosition';
@@ -27,6 +19,7 @@ import { ShopFilterBar } from './ShopFilterBar';
 import { CartBanner, LastOrderCard } from './ShoppingShortcuts';
 import { ShopsEmptyState } from './ShopsEmptyState';
 import { ShopsMap } from './ShopsMap';
+import { type ShopView, ShopViewSwitch } from './ShopViewSwitch';
 
 const SHOP_CARD_HEIGHT = 114;
 
@@ -37,7 +30,7 @@ export function ShopsScreen(): ReactElement {
   const { data: shops, error, dataUpdatedAt, refetch } = useShops();
   const { data: favouriteShopIds } = useFavouriteShopIds();
   const { position, status: positionStatus, refresh: refreshPosition } = useDevicePosition();
-  const [view, setView] = useState<'list' | 'map'>('list');
+  const [view, setView] = useState<ShopView>('list');
   const [filters, setFilters] = useState(NO_SHOP_FILTERS);
 
   const allEntries = useMemo(
@@ -48,14 +41,7 @@ export function ShopsScreen(): ReactElement {
   const hasShops = allEntries.length > 0;
 
   const viewSwitch = map.isAvailable && hasShops && (
-    <SegmentedControl
-      options={[
-        { value: 'list', label: t('list') },
-        { value: 'map', label: t('map') },
-      ]}
-      value={view}
-      onChange={setView}
-    />
+    <ShopViewSwitch value={view} onChange={setView} />
   );
   const header = (
     <Header
@@ -110,9 +96,11 @@ export function ShopsScreen(): ReactElement {
               <ActiveOrderBanner />
               <CartBanner />
               {isUnfiltered && <LastOrderCard shops={shops} />}
-              {hasShops && (positionStatus === 'denied' || positionStatus === 'unavailable') && (
-                <LocationBanner status={positionStatus} onRetry={refreshPosition} />
-              )}
+              {hasShops &&
+                isUnfiltered &&
+                (positionStatus === 'denied' || positionStatus === 'unavailable') && (
+                  <LocationBanner status={positionStatus} onRetry={refreshPosition} />
+                )}
               {/* Gives the last banner a gap, and takes no room when there is none. */}
               <View />
             </View>

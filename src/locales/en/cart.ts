@@ -37,7 +37,7 @@ export const cart = {
   age: { title: 'This order has items for adults only (18+)' },
   changes: {
     title: 'Your cart has changed',
-    line: '{{name}}: {{change}}',
+    line: '• {{name}}: {{change}}',
     removed: 'no longer available, removed',
     repriced: 'now {{price}} instead of {{previousPrice}}',
     notPlaced: 'Nothing has been ordered or charged yet. Check the new total.',

@@ -2,8 +2,8 @@ import type { cart as english } from '../en/cart';
 
 export const cart: typeof english = {
   title: 'Panier',
-  viewCart_one: 'Voir le panier · {{count}} article',
-  viewCart_other: 'Voir le panier · {{count}} articles',
+  viewCart_one: 'Panier · {{count}} article',
+  viewCart_other: 'Panier · {{count}} articles',
   addItems: 'Ajouter des produits',
   orderAgain: 'Recommander',
   total: 'Total',
@@ -42,7 +42,7 @@ export const cart: typeof english = {
   age: { title: 'Certains produits sont interdits aux mineurs' },
   changes: {
     title: 'Votre panier a changé',
-    line: '{{name}}\u00A0: {{change}}',
+    line: '• {{name}}\u00A0: {{change}}',
     removed: 'indisponible, retiré du panier',
     repriced: '{{price}} au lieu de {{previousPrice}}',
     notPlaced: 'Rien n’a encore été commandé ni débité. Vérifiez le nouveau total.',
