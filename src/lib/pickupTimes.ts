@@ -1,4 +1,5 @@
 import { getFormatters } from './formats';
+import type { OpeningInterval } from './weeklyHours';
 
 const SLOT_INTERVAL_MS = 15 * 60_000;
 const WEEKDAY_NAMES = [
@@ -10,12 +11,6 @@ const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
-
-interface OpeningInterval {
-  day: number;
-  open: string;
-  close: string;
-}
 
 interface ShopSchedule {
   hours: OpeningInterval[];

@@ -8,37 +8,24 @@ import { Banner, Card, Row, RowGroup, Sheet, Text } from '@/components/core';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getLocalDate } from '@/lib/calendar';
 import { getLocalWeekday } from '@/lib/pickupTimes';
-
-const WEEKDAY_KEYS = [
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-  'sunday',
-] as const;
+import { formatRange, getDayRanges, isWholeDay, WEEKDAYS } from '@/lib/weeklyHours';
 
 function WeeklyHours({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('shops');
   const currentWeekday = getLocalWeekday(useCurrentTime(60_000), shop.timeZone);
 
   function describeDay(weekday: number): string {
-    const intervals = shop.hours
-      .filter(({ day }) => day === weekday)
-      .sort((first, second) => first.open.localeCompare(second.open))
-      .map(({ open, close }) =>
-        open === '00:00' && close === '00:00' ? t('status.openAllDay') : `${open} – ${close}`,
-      );
-    return intervals.join('\n') || t('status.closed');
+    const ranges = getDayRanges(shop.hours, weekday).map((range) =>
+      isWholeDay(range) ? t('status.openAllDay') : formatRange(range),
+    );
+    return ranges.join('\n') || t('status.closed');
   }
 
   return (
     <Card>
-      {WEEKDAY_KEYS.map((weekdayKey, index) => {
-        // The week is shown from Monday, but day 0 is Sunday.
-        const weekday = (index + 1) % WEEKDAY_KEYS.length;
+      {WEEKDAYS.map(({ day: weekday, key: weekdayKey }) => {
         const textProps =
           weekday === currentWeekday
             ? ({ variant: 'label', color: 'gold' } as const)
@@ -59,7 +46,7 @@ function WeeklyHours({ shop }: { shop: Shop }): ReactElement {
 function UpcomingClosures({ shop }: { shop: Shop }): ReactElement[] {
   const { t } = useTranslation('shops');
   const { formatShortDate } = useFormatters();
-  const currentDate = new Date(useCurrentTime(60_000)).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const currentDate = getLocalDate(useCurrentTime(60_000), shop.timeZone);
 
   return shop.closures
     .filter(({ endDate }) => endDate >= currentDate)
