@@ -11,7 +11,6 @@ import {
   signInSeededAccount,
   type TestShop,
 } from './support/api';
-import { API_URL } from './support/environment';
 import { test } from './support/fixtures';
 
 const ORDER_URL = /\/order\//;
@@ -102,22 +101,21 @@ test('placing an order offline says "No connection" and creates none, even after
   await getPlaceOrderButton(page).click();
 
   await expect(page.getByRole('alert')).toHaveText(/No connection/);
-  const refetch = page.waitForResponse(`${API_URL}/config`);
   await page.context().setOffline(false);
-  await refetch;
+  await page.reload();
+  await expect(page.getByLabel('Total €9.00')).toBeVisible();
   expect(await listOrders(customer)).toEqual([]);
 });
 
 test('a lost response, a restart and a second tap make one order', async ({ openApp }) => {
   const page = await openApp({ account: customer, path: `/shop/${shop.id}` });
   await openCartWithTwoLoaves(page);
-  await page.route(`${API_URL}/orders`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()));
   await getPlaceOrderButton(page).click();
   await expect(page.getByRole('alert')).toHaveText(/No connection/);
   expect(await listOrders(customer)).toHaveLength(1);
 
+  await page.unrouteAll();
   await page.reload();
   await getPlaceOrderButton(page).click();
 

@@ -36,7 +36,7 @@ export async function renderCart({
   await renderApp(<CartScreen />, { role: 'customer', ...renderOptions });
   act(() => replaceCart(shop, { lines, changes: [] }));
   await screen.findByText(/^(As soon as possible|Dès que possible)$/);
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 }
 
 export function choose(name: string) {

@@ -34,7 +34,7 @@ test('closes with its close button', async () => {
 
   await pressButton('Close');
 
-  await waitFor(() => expect(screen.queryByText('First sheet')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('First sheet')).not.toBeOnTheScreen());
 });
 
 test('keeps a toast on screen after the sheet that showed it has closed', async () => {
@@ -42,8 +42,8 @@ test('keeps a toast on screen after the sheet that showed it has closed', async 
 
   await pressButton('Save');
 
-  await waitFor(() => expect(screen.queryByText('First sheet')).toBeNull());
-  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('First sheet')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('opens only after the previous sheet has closed', async () => {

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Item } from '@/apis/catalogue';
@@ -79,6 +80,31 @@ test('shows the cached catalogue, marked offline, after a restart with no connec
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   await layOutLists();
   expect(await screen.findByText('Pain de campagne')).toBeOnTheScreen();
+});
+
+test('shows an upcoming closure with the opening hours', async () => {
+  await renderShop({
+    shop: buildShop({ closures: [{ startDate: '2099-08-01', endDate: '2099-08-15' }] }),
+  });
+
+  pressButton(/See hours/);
+
+  expect(await screen.findByText(/1 Aug.*15 Aug/)).toBeOnTheScreen();
+});
+
+test('reprices the cart and says so when the catalogue has a new price', async () => {
+  await renderShop();
+  pressButton('Add Pain de campagne');
+  mockApi('GET /shops/shop-1/catalogue', buildCatalogue([buildItem({ priceCents: 500 })]));
+
+  await act(async () => {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  });
+
+  expect(
+    await screen.findByText('• Pain de campagne: now €5.00 instead of €4.50'),
+  ).toBeOnTheScreen();
 });
 
 test('finds an item by a name typed without accents', async () => {
@@ -178,7 +204,7 @@ describe('the item sheet', () => {
     await openItemSheet(buildItem());
     fireEvent.changeText(screen.getByLabelText('Note for the shop'), 'Sliced');
     pressButton('Close');
-    await waitFor(() => expect(screen.queryByText('Allergens')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Allergens')).not.toBeOnTheScreen());
 
     pressButton('Pain de campagne, €4.50');
 

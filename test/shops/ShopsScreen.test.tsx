@@ -35,7 +35,7 @@ async function renderShops({
   mockApi('GET /me/favourite-shops', { shopIds: favouriteShopIds });
   mockOrderList(orders);
   const view = await renderApp(<ShopsScreen />, { role: 'customer', adapters });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   await layOutLists();
   return view;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { Dimensions } from 'react-native';
 
 import { apiClient } from '@/apis/client';
 import { durations } from '@/constants';
@@ -40,6 +41,9 @@ timeoutManager.setTimeoutProvider({
 });
 
 apiClient.defaults.adapter = handleRequest;
+
+// React Native's mock has the system text at 200%, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 let consoleMessages: string[] = [];
 

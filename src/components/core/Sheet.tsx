@@ -109,7 +109,7 @@ export function Sheet(props: SheetProps): ReactElement {
       backdropProps={{ accessible: false, focusable: false }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
-      ExtraOverlayComponent={<ToastHost />}
+      ExtraOverlayComponent={<ToastHost isInSheet />}
     >
       <SheetContent {...props} />
     </ActionSheet>

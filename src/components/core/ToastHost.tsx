@@ -42,11 +42,11 @@ const toastConfig: ToastConfig = {
 };
 
 /** Draws toasts. The root mounts one, and each open sheet another, since a modal covers the root. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
 
   // A toast shown just before its sheet closes continues on the host underneath.
-  useEffect(() => restoreActiveToast, []);
+  useEffect(() => (isInSheet ? restoreActiveToast : clearActiveToast), [isInSheet]);
 
   return (
     <Toast

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '@/adapters/context';
 import type { Shop } from '@/apis/shops';
 import { Banner, Card, Row, RowGroup, Sheet, Text } from '@/components/core';
+import { useClosures } from '@/components/settings/useClosures';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatters } from '@/hooks/useFormatters';
-import { getLocalDate } from '@/lib/calendar';
+import { useLinks } from '@/hooks/useLinks';
+import { getStoppingPoint } from '@/lib/geo';
 import { getLocalWeekday } from '@/lib/pickupTimes';
 import { formatRange, getDayRanges, isWholeDay, WEEKDAYS } from '@/lib/weeklyHours';
 
@@ -45,21 +45,16 @@ function WeeklyHours({ shop }: { shop: Shop }): ReactElement {
 
 function UpcomingClosures({ shop }: { shop: Shop }): ReactElement[] {
   const { t } = useTranslation('shops');
-  const { formatShortDate } = useFormatters();
-  const currentDate = getLocalDate(useCurrentTime(60_000), shop.timeZone);
-
-  return shop.closures
-    .filter(({ endDate }) => endDate >= currentDate)
-    .map(({ startDate, endDate }) => {
-      // A date with no time is parsed as midnight UTC.
-      const dates = {
-        start: formatShortDate(startDate, 'UTC'),
-        end: formatShortDate(endDate, 'UTC'),
-      };
-      const title =
-        startDate === endDate ? t('hours.closedOn', dates) : t('hours.closedBetween', dates);
-      return <Banner key={`${startDate}/${endDate}`} tone="gold" icon="event-busy" title={title} />;
-    });
+  const { closures, describeClosure } = useClosures(shop);
+  return closures.map((closure) => (
+    <Banner
+      key={`${closure.startDate}/${closure.endDate}`}
+      tone="gold"
+      icon="event-busy"
+      title={t('hours.closure')}
+      message={describeClosure(closure)}
+    />
+  ));
 }
 
 interface ShopHoursSheetProps {
@@ -70,9 +65,8 @@ interface ShopHoursSheetProps {
 
 export function ShopHoursSheet({ shop, visible, onClose }: ShopHoursSheetProps): ReactElement {
   const { t } = useTranslation('shops');
-  const { links } = useAdapters();
+  const links = useLinks();
   const { phone } = shop;
-  const stoppingPoint = { lat: shop.pickupLat ?? shop.lat, lng: shop.pickupLng ?? shop.lng };
 
   return (
     <Sheet visible={visible} onClose={onClose} title={t('hours.title')} subtitle={shop.name}>
@@ -83,10 +77,10 @@ export function ShopHoursSheet({ shop, visible, onClose }: ShopHoursSheetProps):
           icon="directions"
           label={t('hours.directions')}
           description={shop.pickupInstructions ?? shop.address}
-          onPress={() => void links.openDirections(stoppingPoint)}
+          onPress={() => links.openDirections(getStoppingPoint(shop))}
         />
         {phone && (
-          <Row icon="call" label={t('hours.call')} onPress={() => void links.callPhone(phone)} />
+          <Row icon="call" label={t('hours.call')} onPress={() => links.callPhone(phone)} />
         )}
       </RowGroup>
     </Sheet>

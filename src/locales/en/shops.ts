@@ -46,8 +46,7 @@ export const shops = {
   },
   hours: {
     title: 'Opening hours',
-    closedOn: 'Closed on {{start}}',
-    closedBetween: 'Closed from {{start}} to {{end}}',
+    closure: 'Holiday closure',
     directions: 'Directions',
     call: 'Call the shop',
   },

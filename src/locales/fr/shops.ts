@@ -48,8 +48,7 @@ export const shops: typeof english = {
   },
   hours: {
     title: 'Horaires d’ouverture',
-    closedOn: 'Fermé le {{start}}',
-    closedBetween: 'Fermé du {{start}} au {{end}}',
+    closure: 'Fermeture exceptionnelle',
     directions: 'Itinéraire',
     call: 'Appeler le commerce',
   },
