@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './fontScale';
 export * from './illustrations';
 export * from './layout';
 export * from './motion';

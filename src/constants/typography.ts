@@ -39,6 +39,3 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
-
-/** Text follows the system setting up to 200%. */
-export const MAX_FONT_SCALE = 2;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   type TextColor,
   textColors,
   type TextVariant,
@@ -27,7 +27,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: textColors[color], textAlign: align },
