@@ -36,15 +36,33 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
-function RowContent({ label, description, icon, tone, leading }: RowContentProps): ReactElement {
+function RowContent({
+  label,
+  description,
+  icon,
+  tone,
+  leading,
+  value,
+}: RowContentProps & { value?: string }): ReactElement {
   return (
     <>
       {leading}
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'primary'}>
-          {label}
-        </Text>
+        <View style={styles.labelAndValue}>
+          <Text
+            variant="bodyStrong"
+            color={tone === 'danger' ? 'danger' : 'primary'}
+            style={styles.shrinking}
+          >
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="caption" color="secondary" style={styles.shrinking}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="caption" color="muted">
             {description}
@@ -72,12 +90,7 @@ export function Row({
 }: RowProps): ReactElement {
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
-        <Text variant="caption" color="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <RowContent {...contentProps} value={value} />
       {trailing ?? (onPress && <Icon name="chevron-right" size={sizes.iconLarge} color="muted" />)}
     </>
   );
@@ -131,5 +144,13 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: opacities.disabled },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside its label moves under it, so that neither breaks a word.
+  labelAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  shrinking: { flexShrink: 1 },
 });
