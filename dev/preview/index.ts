@@ -5,6 +5,7 @@ import { sounds } from '@/adapters/native/sounds';
 import type { Adapters } from '@/adapters/types';
 import { showToast } from '@/lib/toast';
 
+import { observeDialogs } from './dialogNames';
 import { filePicker, fileSharing } from './files';
 import { notifications } from './notifications';
 import { PreviewMapView } from './PreviewMapView';
@@ -15,6 +16,7 @@ async function reportPhoneAction(message: string): Promise<void> {
 
 /** Stand-ins for the adapters that have no browser version. */
 export function createPreviewAdapters(apiUrl: string): Adapters {
+  observeDialogs();
   return {
     apiUrl,
     tokenStorage: AsyncStorage,
