@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
+import { getMaxFontScale, MAX_FONT_SCALE } from '@/constants/fontScale';
 import * as en from '@/locales/en';
 import * as fr from '@/locales/fr';
 
@@ -13,15 +14,18 @@ import { writeContactSheets } from './contactSheets';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const SETTLE_TIME_MS = 400;
+const TITLE_FONT_SIZES = [28, 32, 38, 52];
 
 /**
- * Browsers have no system text size, so this enlarges the text that a phone would enlarge. Icons,
- * drawings and tab labels keep their size, as they do, or nearly do, on a phone.
+ * Browsers have no system text size, so this enlarges text as far as a phone would. Icons, drawings
+ * and initials keep their size; titles and the labels of the tab bar grow less. Layouts that read
+ * `fontScale`, and text that shrinks to fit, do not react to it.
  */
 const LARGE_TEXT_STYLE = `
-  :is([dir='auto'], input, textarea):not([style*='material'], [role='img'] *, [role='tablist'] *) {
-    zoom: 2;
-  }`;
+  [dir='auto'] { zoom: ${MAX_FONT_SCALE}; }
+  ${TITLE_FONT_SIZES.map((size) => `[dir='auto'][style*='font-size: ${size}px'] { zoom: ${getMaxFontScale(size)}; }`).join('\n')}
+  [role='tab'] > [style*='material'] + [dir='auto'] { zoom: 1.2; }
+  [dir='auto']:is([style*='material'], [role='img'] *, [aria-hidden] > *) { zoom: 1; }`;
 
 type Namespace = keyof typeof en;
 
@@ -70,7 +74,6 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
 
     await provideFixture(async (page, name) => {
       await savePicture(page, project.name, name);
-      expect.soft(await listSeriousViolations(page), `axe findings on ${name}`).toEqual([]);
 
       if (project.name === 'fr') {
         const viewport = page.viewportSize();
@@ -82,6 +85,9 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
         await savePicture(page, 'en-large-text', name);
         await style.evaluate((element) => element.parentNode?.removeChild(element));
       }
+
+      // Last, because it is slow and a toast or a loading state would end before its pictures.
+      expect.soft(await listSeriousViolations(page), `axe findings on ${name}`).toEqual([]);
     });
 
     for (const [variant, paths] of pathsByVariant) {
