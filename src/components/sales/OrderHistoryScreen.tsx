@@ -90,8 +90,7 @@ export function OrderHistoryScreen(): ReactElement {
       {!orders && error && (
         <ErrorState message={getErrorMessage(error)} onRetry={() => history.refetch()} />
       )}
-      {orders?.length === 0 && <EmptyHistory query={query} onClear={() => setSearchText('')} />}
-      {orders && orders.length > 0 && (
+      {orders && (
         <List
           data={orders}
           keyExtractor={(order) => order.id}
@@ -100,6 +99,7 @@ export function OrderHistoryScreen(): ReactElement {
           gap={spacing.sm}
           onRefresh={history.refetch}
           onEndReached={loadNextPage}
+          ListEmptyComponent={<EmptyHistory query={query} onClear={() => setSearchText('')} />}
           ListFooterComponent={history.isFetchingNextPage ? <RowSkeletons count={1} /> : null}
         />
       )}
