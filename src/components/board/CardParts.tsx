@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '@/adapters/context';
 import type { Order } from '@/apis/orders';
 import { Badge, Icon, IconButton, type IconName, RingedInitial, Text } from '@/components/core';
 import { spacing, type TextColor } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLinks } from '@/hooks/useLinks';
 import { needsAgeCheck } from './boardRules';
 
 import type { OrderCardProps } from './cardActions';
@@ -88,14 +88,14 @@ export function CardNote({ icon, color, text }: CardNoteProps): ReactElement {
 
 export function CallButton({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation('board');
-  const { links } = useAdapters();
+  const { callPhone } = useLinks();
   const { firstName, phone } = order.customer;
   if (!phone) return null;
   return (
     <IconButton
       icon="call"
       label={t('card.call', { name: firstName })}
-      onPress={() => void links.callPhone(phone)}
+      onPress={() => callPhone(phone)}
     />
   );
 }

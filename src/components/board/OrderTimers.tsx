@@ -15,9 +15,11 @@ const URGENT_MINUTES_LEFT = 5;
 export function OrderAge({ order }: { order: Order }): ReactElement {
   const { formatAge } = useFormatters();
   const currentTime = useCurrentTime(MINUTE_REFRESH_INTERVAL_MS);
+  // With no-break spaces, a narrow card moves the whole age to the next line.
+  const age = formatAge(currentTime - Date.parse(order.submittedAt)).replaceAll(' ', '\u00A0');
   return (
     <Text variant="caption" color="muted">
-      {order.number} · {formatAge(currentTime - Date.parse(order.submittedAt))}
+      {order.number} · {age}
     </Text>
   );
 }

@@ -6,14 +6,13 @@ import type { Sales } from '@/apis/sales';
 import { StatTile } from '@/components/core';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatTimer } from '@/lib/formats';
 
 const MIN_TILE_WIDTH = 104;
 
 /** `sales` must have at least one order. */
 export function SalesStatistics({ sales }: { sales: Sales }): ReactElement {
   const { t } = useTranslation('sales');
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatDuration, formatMoney, formatNumber } = useFormatters();
   const waitSeconds = sales.medianWaitSeconds;
 
   return (
@@ -34,7 +33,7 @@ export function SalesStatistics({ sales }: { sales: Sales }): ReactElement {
         icon="timer"
         color="success"
         label={t('statistics.medianWait')}
-        value={waitSeconds === null ? '–' : formatTimer(waitSeconds * 1000)}
+        value={waitSeconds === null ? '–' : formatDuration(waitSeconds)}
         style={styles.tile}
       />
     </View>

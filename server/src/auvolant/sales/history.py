@@ -1,6 +1,6 @@
 """Search in a shop's orders."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, literal_column, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.auth.sessions import Caller
@@ -10,18 +10,18 @@ from auvolant.orders.schemas import OrderListResponse
 from auvolant.sales.schemas import OrderHistoryQuery
 from auvolant.users.models import User
 
-# Combining accents, spaces and hyphens, so that "ab123" finds "AB-123-CD" and "chloe" "Chloé".
-IGNORED_CHARACTERS_PATTERN = r"[\u0300-\u036f\s-]"
+IGNORED_CHARACTERS = " -"
 
 
 def _normalize_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
-    decomposed_text = func.normalize(text, literal_column("NFD"))
-    return func.upper(func.regexp_replace(decomposed_text, IGNORED_CHARACTERS_PATTERN, "", "g"))
+    """Let "ab123" find "AB-123-CD", and "chloe" find "Chloé"."""
+    return func.upper(func.translate(func.unaccent(text), IGNORED_CHARACTERS, ""))
 
 
 def _build_search_condition(query: str) -> ColumnElement[bool]:
+    # As a subquery it is computed once, not once per row.
+    search_text = select(_normalize_text(literal(query))).scalar_subquery()
     # strpos, unlike LIKE, gives "%" and "_" no meaning.
-    search_text = _normalize_text(literal(query))
     return or_(
         func.strpos(Order.number, search_text) > 0,
         func.strpos(_normalize_text(User.first_name), search_text) > 0,
