@@ -9,10 +9,6 @@ import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 
 import { advanceTime, listCardLabels, mockBoard, pollBoard, renderBoard } from './renderBoard';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 function countSounds({ sounds }: ReturnType<typeof createFakeAdapters>, name: SoundName) {
   return sounds.playSound.mock.calls.filter(([playedName]) => playedName === name).length;
 }

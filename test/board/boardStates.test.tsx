@@ -55,7 +55,6 @@ describe('layout', () => {
   });
 
   test('a sheet closes when another device answers its order', async () => {
-    jest.useFakeTimers();
     await renderBoard([buildOrder()]);
     await pressButton('Refuse');
     await screen.findByText('Refuse order K7M2P9');
@@ -94,7 +93,6 @@ describe('connection', () => {
   });
 
   test('a failed poll warns and keeps the cards', async () => {
-    jest.useFakeTimers();
     await renderBoard([buildOrder()]);
     mockApi('GET /shops/shop-1/board', NO_CONNECTION);
 

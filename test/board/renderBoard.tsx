@@ -12,6 +12,11 @@ import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
+// Countdowns and lists update on timers, which would otherwise fire between a test's steps.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 export function mockBoard(orders: Order[]) {
   return mockApi('GET /shops/shop-1/board', { items: orders });
 }
@@ -74,12 +79,11 @@ export function listCardLabels() {
   return screen.queryAllByLabelText(/^Order \w+,/).map((card) => card.props['aria-label']);
 }
 
-/** Needs fake timers. */
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Needs fake timers. The next poll brings `orders`. */
+/** The next poll brings `orders`. */
 export async function pollBoard(orders: Order[]) {
   mockBoard(orders);
   await advanceTime(POLL_INTERVAL_MS + 1);
