@@ -1,5 +1,6 @@
 """The production entry point, and the only module that builds the real adapters."""
 
+import gc
 from pkgutil import resolve_name
 
 from fastapi import FastAPI
@@ -12,6 +13,8 @@ from auvolant.context import Adapters
 from auvolant.database import Database
 from auvolant.notifications.stream_push_sender import StreamPushSender
 from auvolant.system.logs import configure_json_logs
+
+GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 
 def create_production_app() -> FastAPI:
@@ -28,4 +31,8 @@ def create_production_app() -> FastAPI:
         else None,
         push_sender=create_push_sender(Database(settings.database_url)),
     )
-    return create_app(settings, adapters)
+    app = create_app(settings, adapters)
+    # Spare the collector the imported modules, and a run in the middle of every request.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    return app

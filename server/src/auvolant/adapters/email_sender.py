@@ -1,3 +1,5 @@
+import socket
+import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
@@ -28,6 +30,9 @@ class EmailSender(Protocol):
 class SmtpEmailSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
+        # aiosmtplib would load the certificates and look the host name up for every message.
+        self._tls_context = ssl.create_default_context()
+        self._local_hostname = socket.getfqdn()
 
     async def send(self, email: Email) -> None:
         settings = self._settings
@@ -42,6 +47,8 @@ class SmtpEmailSender:
                 else None,
                 use_tls=settings.smtp_security == "tls",
                 start_tls=settings.smtp_security == "starttls",
+                tls_context=self._tls_context,
+                local_hostname=self._local_hostname,
                 timeout=settings.smtp_timeout_seconds,
             )
         except (aiosmtplib.SMTPException, OSError) as error:

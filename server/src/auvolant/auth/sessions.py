@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,8 +40,8 @@ class Caller:
     language: Language
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+def _load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), JWT_ALGORITHM)
 
 
 def issue_token(
@@ -50,19 +52,23 @@ def issue_token(
         id=uuid4(), user_id=user_id, created_at=current_time, last_used_at=current_time
     )
     session.add(auth_session)
-    return jwt.encode({"sid": str(auth_session.id)}, _load_signing_key(settings), JWT_ALGORITHM)
+    return jwt.encode(
+        {"sid": str(auth_session.id)}, _load_signing_key(settings.jwt_secret), JWT_ALGORITHM
+    )
 
 
-def _decode_session_id(token: str, settings: Settings) -> UUID:
+# A token's signature never changes. Its revocation is checked in the database on every request.
+@lru_cache(maxsize=10_000)
+def _decode_session_id(token: str, secret: SecretStr) -> UUID:
     try:
-        claims = jwt.decode(token, _load_signing_key(settings), [JWT_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key(secret), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid") from error
     return UUID(claims["sid"])
 
 
 async def authenticate_token(context: ServerContext, token: str) -> Caller:
-    session_id = _decode_session_id(token, context.settings)
+    session_id = _decode_session_id(token, context.settings.jwt_secret)
     current_time = context.get_current_time()
     async with context.database.read_engine.connect() as connection:
         row = (await connection.execute(_CALLER_QUERY, {"session_id": session_id})).first()

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from auvolant.auth.sessions import Caller
 from auvolant.catalogue.models import Category, Item
 from auvolant.catalogue.schemas import CatalogueResponse, CategoryResponse, ItemResponse
+from auvolant.database import Database
 from auvolant.http_caching import EncodedBody, encode_body
 from auvolant.shops.access import ShopNotFoundError, require_visible_shop
 from auvolant.shops.models import Shop
@@ -57,8 +58,9 @@ def _encode_catalogue(catalogue: CatalogueResponse) -> EncodedBody:
     return encode_body(catalogue.model_dump_json().encode())
 
 
-async def get_catalogue_body(session: AsyncSession, caller: Caller, shop_id: UUID) -> EncodedBody:
-    shop = (await session.execute(_SHOP_QUERY, {"shop_id": shop_id})).first()
+async def get_catalogue_body(database: Database, caller: Caller, shop_id: UUID) -> EncodedBody:
+    async with database.read_engine.connect() as connection:
+        shop = (await connection.execute(_SHOP_QUERY, {"shop_id": shop_id})).first()
     if shop is None:
         raise ShopNotFoundError(shop_id)
     require_visible_shop(caller, shop_id, shop.status)
@@ -66,6 +68,7 @@ async def get_catalogue_body(session: AsyncSession, caller: Caller, shop_id: UUI
     cache_key = (shop_id, shop.catalogue_version)
     body = _catalogue_cache.get(cache_key)
     if body is None:
-        catalogue = await load_catalogue(session, shop_id)
+        async with database.create_read_session() as session:
+            catalogue = await load_catalogue(session, shop_id)
         body = _catalogue_cache[cache_key] = await asyncio.to_thread(_encode_catalogue, catalogue)
     return body

@@ -33,9 +33,11 @@ router.include_router(import_router)
     "/shops/{id}/catalogue", response_model=CatalogueResponse, responses=NOT_MODIFIED_RESPONSE
 )
 async def get_catalogue(
-    id: UUID, request: Request, caller: AnyCaller, session: ReadSession
+    id: UUID, request: Request, caller: AnyCaller, context: Context
 ) -> Response:
-    return build_conditional_response(request, await get_catalogue_body(session, caller, id))
+    return build_conditional_response(
+        request, await get_catalogue_body(context.database, caller, id)
+    )
 
 
 @router.get("/shops/{id}/catalogue/export", response_class=SpreadsheetResponse)

@@ -31,17 +31,21 @@ class EventEnvelope(ApiModel):
     event: LiveEvent
 
 
-_NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
 
 
-def serialize_event(event_type: EventType, resource_id: UUID, audience_ids: list[UUID]) -> str:
+def build_notify_values(
+    event_type: EventType, resource_id: UUID, audience_ids: list[UUID]
+) -> dict[str, str]:
+    """Return the parameters of `NOTIFY_STATEMENT`."""
     event = LiveEvent(type=event_type, id=resource_id)
-    return EventEnvelope(audience_ids=audience_ids, event=event).model_dump_json()
+    return {"payload": EventEnvelope(audience_ids=audience_ids, event=event).model_dump_json()}
 
 
 async def publish_event(
     session: AsyncSession, event_type: EventType, resource_id: UUID, audience_ids: list[UUID]
 ) -> None:
     """Queue an event that PostgreSQL delivers to every worker when `session` commits."""
-    payload = serialize_event(event_type, resource_id, audience_ids)
-    await session.execute(_NOTIFY_STATEMENT, {"payload": payload})
+    await session.execute(
+        NOTIFY_STATEMENT, build_notify_values(event_type, resource_id, audience_ids)
+    )

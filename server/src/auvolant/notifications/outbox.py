@@ -58,32 +58,41 @@ _DRAFT_COLUMNS = [
     Notification.push_due_at,
     Notification.email_due_at,
 ]
-_INSERT_STATEMENT = insert(Notification).from_select(
+INSERT_NOTIFICATIONS_STATEMENT = insert(Notification).from_select(
     [Notification.user_id, *_DRAFT_COLUMNS],
-    select(User.id, *(bindparam(column.key, type_=column.type) for column in _DRAFT_COLUMNS)).where(
+    select(
+        User.id,
+        *(bindparam(f"notification_{column.key}", type_=column.type) for column in _DRAFT_COLUMNS),
+    ).where(
         or_(User.id == bindparam("audience_id"), User.shop_id == bindparam("audience_id")),
         User.deleted_at.is_(None),
     ),
 )
 
 
+def build_notification_values(
+    draft: NotificationDraft, current_time: datetime
+) -> dict[str, object]:
+    """Return the parameters of `INSERT_NOTIFICATIONS_STATEMENT`."""
+    # The `accepted` email is the order's confirmation, not a fallback, so it does not wait.
+    email_delay = timedelta() if draft.kind == NotificationKind.ACCEPTED else EMAIL_FALLBACK_DELAY
+    return {
+        "audience_id": draft.audience_id,
+        "notification_kind": draft.kind,
+        "notification_order_id": draft.order_id,
+        "notification_order_status": draft.order_status,
+        "notification_parameters": draft.parameters.model_dump(exclude_defaults=True),
+        "notification_created_at": current_time,
+        "notification_push_due_at": current_time,
+        "notification_email_due_at": current_time + email_delay,
+    }
+
+
 async def queue_notification(
     session: AsyncSession, draft: NotificationDraft, current_time: datetime
 ) -> None:
     """Insert one row per recipient without committing."""
-    # The `accepted` email is the order's confirmation, not a fallback, so it does not wait.
-    email_delay = timedelta() if draft.kind == NotificationKind.ACCEPTED else EMAIL_FALLBACK_DELAY
     connection = await session.connection()
     await connection.execute(
-        _INSERT_STATEMENT,
-        {
-            "audience_id": draft.audience_id,
-            "kind": draft.kind,
-            "order_id": draft.order_id,
-            "order_status": draft.order_status,
-            "parameters": draft.parameters.model_dump(exclude_defaults=True),
-            "created_at": current_time,
-            "push_due_at": current_time,
-            "email_due_at": current_time + email_delay,
-        },
+        INSERT_NOTIFICATIONS_STATEMENT, build_notification_values(draft, current_time)
     )

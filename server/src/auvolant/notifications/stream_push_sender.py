@@ -2,7 +2,7 @@ from uuid import UUID
 
 from auvolant.adapters.push_sender import PushPayload
 from auvolant.database import Database
-from auvolant.events.messages import EventType, publish_event
+from auvolant.events.messages import NOTIFY_STATEMENT, EventType, build_notify_values
 
 
 class StreamPushSender:
@@ -12,7 +12,8 @@ class StreamPushSender:
         self._database = database
 
     async def send(self, user_id: UUID, kind: str, payload: PushPayload) -> None:
-        async with self._database.create_read_session() as session:
-            await publish_event(
-                session, EventType.NOTIFICATION_SENT, payload.notification_id, [user_id]
-            )
+        values = build_notify_values(
+            EventType.NOTIFICATION_SENT, payload.notification_id, [user_id]
+        )
+        async with self._database.read_engine.connect() as connection:
+            await connection.execute(NOTIFY_STATEMENT, values)

@@ -3,16 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import bindparam, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from auvolant.events.messages import EventType, publish_event
+from auvolant.events.messages import NOTIFY_STATEMENT, EventType, build_notify_values, publish_event
 from auvolant.notifications.models import NotificationKind
 from auvolant.notifications.outbox import (
+    INSERT_NOTIFICATIONS_STATEMENT,
     NotificationDraft,
     NotificationParameters,
     ReceiptLine,
-    queue_notification,
+    build_notification_values,
 )
 from auvolant.orders.errors import InvalidTransitionError
 from auvolant.orders.models import Order, OrderEvent, OrderEventKind
@@ -34,7 +35,20 @@ STAFF_NOTIFIED_EVENTS = {
     OrderEventKind.ARRIVAL_REMINDER,
 }
 
-_INSERT_EVENT_STATEMENT = insert(OrderEvent).inline()
+# The history entry, the notifications and the live event share one round trip.
+_RECORD_EVENT_STATEMENT = NOTIFY_STATEMENT.add_cte(
+    insert(OrderEvent)
+    .values(
+        order_id=bindparam("event_order_id"),
+        kind=bindparam("event_kind"),
+        actor_id=bindparam("event_actor_id"),
+        created_at=bindparam("event_created_at"),
+    )
+    .cte("history")
+)
+_RECORD_NOTIFIED_EVENT_STATEMENT = _RECORD_EVENT_STATEMENT.add_cte(
+    INSERT_NOTIFICATIONS_STATEMENT.cte("outbox")
+)
 
 
 def require_status(order: Order, *expected_statuses: OrderStatus) -> None:
@@ -78,19 +92,27 @@ async def record_event(
     current_time: datetime,
 ) -> None:
     """Add `kind` to the history of `order` and tell both sides. Does not commit."""
-    connection = await session.connection()
-    await connection.execute(
-        _INSERT_EVENT_STATEMENT,
-        {"order_id": order.id, "kind": kind, "actor_id": actor_id, "created_at": current_time},
-    )
+    statement = _RECORD_EVENT_STATEMENT
+    values: dict[str, object] = {
+        "event_order_id": order.id,
+        "event_kind": kind,
+        "event_actor_id": actor_id,
+        "event_created_at": current_time,
+        **build_notify_values(EventType.ORDER_CHANGED, order.id, _list_audience_ids(order)),
+    }
     if kind in CUSTOMER_NOTIFIED_EVENTS or kind in STAFF_NOTIFIED_EVENTS:
-        await queue_notification(session, _build_notification(order, kind), current_time)
-    await publish_order_change(session, order)
+        statement = _RECORD_NOTIFIED_EVENT_STATEMENT
+        values |= build_notification_values(_build_notification(order, kind), current_time)
+    connection = await session.connection()
+    await connection.execute(statement, values)
+
+
+def _list_audience_ids(order: Order) -> list[UUID]:
+    return [order.customer_id, order.shop_id]
 
 
 async def publish_order_change(session: AsyncSession, order: Order) -> None:
-    audience_ids = [order.customer_id, order.shop_id]
-    await publish_event(session, EventType.ORDER_CHANGED, order.id, audience_ids)
+    await publish_event(session, EventType.ORDER_CHANGED, order.id, _list_audience_ids(order))
 
 
 def _build_notification(order: Order, kind: OrderEventKind) -> NotificationDraft:
