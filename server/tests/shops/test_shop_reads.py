@@ -1,4 +1,8 @@
+import asyncio
+from datetime import timedelta
+
 from auvolant.shops.models import ShopStatus
+from tests.support.databases import record_statements
 
 
 async def test_shop_list_is_empty_before_operator_adds_shop(customer_client):
@@ -46,3 +50,27 @@ async def test_removed_favourite_shop_is_not_listed(customer_client, shop):
     await customer_client.delete(f"/me/favourite-shops/{shop.id}")
 
     assert (await customer_client.get("/me/favourite-shops")).json() == {"shopIds": []}
+
+
+async def test_shop_list_shows_edit_at_once(customer_client, merchant_client, shop):
+    await customer_client.get("/shops")
+
+    await merchant_client.patch(f"/shops/{shop.id}", json={"acceptingOrders": False})
+
+    assert (await customer_client.get("/shops")).json()["items"][0]["isOpen"] is False
+
+
+async def test_shop_list_shows_end_of_pause_at_once(customer_client, factory, shop, clock):
+    await factory.update(shop, paused_until=clock.get_current_time() + timedelta(seconds=5))
+    await customer_client.get("/shops")
+
+    clock.advance(timedelta(seconds=5))
+
+    assert (await customer_client.get("/shops")).json()["items"][0]["isOpen"] is True
+
+
+async def test_simultaneous_shop_lists_load_shops_once(customer_client, shop, database):
+    with record_statements(database) as statements:
+        await asyncio.gather(*(customer_client.get("/shops") for _ in range(5)))
+
+    assert sum("ORDER BY shops.name" in statement for statement in statements) == 1

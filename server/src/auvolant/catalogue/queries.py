@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Iterable
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from cachetools import LRUCache
 from sqlalchemy import RowMapping, bindparam, select
@@ -23,6 +24,8 @@ _SHOP_QUERY = select(Shop.status, Shop.catalogue_version).where(Shop.id == bindp
 _catalogue_cache: LRUCache[tuple[UUID, int], EncodedBody] = LRUCache(
     CACHE_SIZE_BYTES, getsizeof=lambda body: len(body.content) + len(body.gzip_content)
 )
+# Simultaneous requests for one shop wait for one load instead of each making their own.
+_loading_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
 def _build_catalogue(rows: Iterable[RowMapping]) -> CatalogueResponse:
@@ -58,6 +61,16 @@ def _encode_catalogue(catalogue: CatalogueResponse) -> EncodedBody:
     return encode_body(catalogue.model_dump_json().encode())
 
 
+async def _fill_cache(database: Database, cache_key: tuple[UUID, int]) -> EncodedBody:
+    shop_id, _ = cache_key
+    async with _loading_locks.setdefault(shop_id, asyncio.Lock()):
+        if cache_key not in _catalogue_cache:
+            async with database.create_read_session() as session:
+                catalogue = await load_catalogue(session, shop_id)
+            _catalogue_cache[cache_key] = await asyncio.to_thread(_encode_catalogue, catalogue)
+        return _catalogue_cache[cache_key]
+
+
 async def get_catalogue_body(database: Database, caller: Caller, shop_id: UUID) -> EncodedBody:
     async with database.read_engine.connect() as connection:
         shop = (await connection.execute(_SHOP_QUERY, {"shop_id": shop_id})).first()
@@ -66,9 +79,4 @@ async def get_catalogue_body(database: Database, caller: Caller, shop_id: UUID) 
     require_visible_shop(caller, shop_id, shop.status)
     # The version is read first, so a cached body is never older than its key.
     cache_key = (shop_id, shop.catalogue_version)
-    body = _catalogue_cache.get(cache_key)
-    if body is None:
-        async with database.create_read_session() as session:
-            catalogue = await load_catalogue(session, shop_id)
-        body = _catalogue_cache[cache_key] = await asyncio.to_thread(_encode_catalogue, catalogue)
-    return body
+    return _catalogue_cache.get(cache_key) or await _fill_cache(database, cache_key)

@@ -1,7 +1,8 @@
 """Sends the outbox's rows at least once.
 
 A worker claims rows by moving their due time forward, sends with no lock held, and then records
-the result. A row whose send fails, or whose worker dies, falls due again.
+the result. A row whose send fails, or whose worker dies, falls due again. Each step is one
+statement, so it runs in autocommit mode.
 """
 
 import asyncio
@@ -25,7 +26,7 @@ from auvolant.users.models import User
 MAX_ATTEMPT_COUNT = 30
 RETENTION_PERIOD = timedelta(days=30)
 # Order changes that arrive within this window are sent as one batch.
-BATCH_WINDOW_SECONDS = 0.05
+BATCH_WINDOW_SECONDS = 0.1
 
 logger = structlog.get_logger()
 
@@ -41,7 +42,7 @@ async def _drop_obsolete_notifications(context: ServerContext, channel: Channel)
         )
         .with_for_update(skip_locked=True)
     )
-    async with context.database.engine.begin() as connection:
+    async with context.database.read_engine.connect() as connection:
         await connection.execute(
             _UPDATE_NOTIFICATIONS.where(Notification.id.in_(obsolete_ids)).values(
                 {channel.due_at: None}
@@ -53,31 +54,26 @@ async def _claim_due_notifications(
     context: ServerContext, channel: Channel
 ) -> list[OutgoingNotification]:
     current_time = context.get_current_time()
-    async with context.database.create_session() as session:
+    due_rows = (
+        select(Notification.id)
+        .where(channel.due_at <= current_time, ~channel.is_obsolete)
+        .order_by(channel.due_at)
+        .limit(channel.batch_size)
+        .with_for_update(skip_locked=True)
+        .cte()
+    )
+    # The delay grows with each attempt, and always outlasts the send's timeout.
+    retry_time = (channel.attempt_count + 2) * literal(channel.timeout) + current_time
+    async with context.database.create_read_session() as session:
         rows = await session.execute(
-            select(Notification, User.language, User.email)
-            .join(User)
-            .where(channel.due_at <= current_time, ~channel.is_obsolete)
-            .order_by(channel.due_at)
-            .limit(channel.batch_size)
-            .with_for_update(of=Notification, skip_locked=True)
+            _UPDATE_NOTIFICATIONS.where(
+                Notification.id == due_rows.c.id, Notification.user_id == User.id
+            )
+            .values({channel.due_at: retry_time, channel.attempt_count: channel.attempt_count + 1})
+            .returning(Notification, User.language, User.email)
         )
         batch = [OutgoingNotification._make(row) for row in rows]
-        if batch:
-            # The delay grows with each attempt, and always outlasts the send's timeout.
-            retry_delay = (channel.attempt_count + 2) * literal(channel.timeout)
-            await session.execute(
-                _UPDATE_NOTIFICATIONS.where(
-                    Notification.id.in_([outgoing.notification.id for outgoing in batch])
-                ).values(
-                    {
-                        channel.due_at: retry_delay + current_time,
-                        channel.attempt_count: channel.attempt_count + 1,
-                    }
-                )
-            )
-            await session.commit()
-    return batch
+    return sorted(batch, key=lambda outgoing: outgoing.notification.created_at)
 
 
 async def _attempt_send(
@@ -105,7 +101,7 @@ async def _send_due_notifications(context: ServerContext, channel: Channel) -> N
             *(_attempt_send(context, channel, outgoing) for outgoing in batch)
         )
         sent_ids = [notification_id for notification_id in results if notification_id]
-        async with context.database.engine.begin() as connection:
+        async with context.database.read_engine.connect() as connection:
             await connection.execute(
                 _UPDATE_NOTIFICATIONS.where(Notification.id.in_(sent_ids)).values(
                     channel.build_sent_values(context.get_current_time())
@@ -139,5 +135,5 @@ async def deliver_pushes_on_order_changes(context: ServerContext) -> None:
 
 async def delete_old_notifications(context: ServerContext) -> None:
     oldest_time = context.get_current_time() - RETENTION_PERIOD
-    async with context.database.engine.begin() as connection:
+    async with context.database.read_engine.connect() as connection:
         await connection.execute(delete(Notification).where(Notification.created_at < oldest_time))

@@ -1,15 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.auth.sessions import Caller
 from auvolant.images.models import build_image_url
 from auvolant.shops.access import ShopNotFoundError, require_visible_shop
-from auvolant.shops.models import Shop, ShopStatus
+from auvolant.shops.models import Shop
 from auvolant.shops.opening_hours import get_availability
-from auvolant.shops.schemas import ShopListResponse, ShopResponse
+from auvolant.shops.schemas import ShopResponse
 
 
 def build_shop_response(shop: Shop, current_time: datetime) -> ShopResponse:
@@ -29,10 +28,3 @@ async def get_visible_shop(session: AsyncSession, caller: Caller, shop_id: UUID)
         raise ShopNotFoundError(shop_id)
     require_visible_shop(caller, shop.id, shop.status)
     return shop
-
-
-async def list_active_shops(session: AsyncSession, current_time: datetime) -> ShopListResponse:
-    shops = await session.scalars(
-        select(Shop).where(Shop.status == ShopStatus.ACTIVE).order_by(Shop.name, Shop.id)
-    )
-    return ShopListResponse(items=[build_shop_response(shop, current_time) for shop in shops])

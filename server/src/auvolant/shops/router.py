@@ -4,20 +4,19 @@ from fastapi import APIRouter, Request, Response
 
 from auvolant.auth.dependencies import AnyCaller, CustomerCaller
 from auvolant.dependencies import Context, ReadSession, WriteSession
-from auvolant.http_caching import NOT_MODIFIED_RESPONSE, build_conditional_response, encode_body
+from auvolant.http_caching import NOT_MODIFIED_RESPONSE, build_conditional_response
 from auvolant.shops import favourites
-from auvolant.shops.queries import build_shop_response, get_visible_shop, list_active_shops
+from auvolant.shops.listing import ShopListCache
+from auvolant.shops.queries import build_shop_response, get_visible_shop
 from auvolant.shops.schemas import FavouriteShopsResponse, ShopListResponse, ShopResponse
 
 router = APIRouter(tags=["shops"])
+_shop_list_cache = ShopListCache()
 
 
 @router.get("/shops", response_model=ShopListResponse, responses=NOT_MODIFIED_RESPONSE)
-async def list_shops(
-    request: Request, _caller: AnyCaller, session: ReadSession, context: Context
-) -> Response:
-    shops = await list_active_shops(session, context.get_current_time())
-    return build_conditional_response(request, encode_body(shops.model_dump_json().encode()))
+async def list_shops(request: Request, _caller: AnyCaller, context: Context) -> Response:
+    return build_conditional_response(request, await _shop_list_cache.get_body(context))
 
 
 @router.get("/shops/{id}")
