@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which i18next applies the English rule to French.
+import 'intl-pluralrules';
+
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -44,3 +44,17 @@ test('every French text uses the variables of its English text', () => {
 test('every permission prompt has a French text', () => {
   expect(Object.keys(frenchPermissions.ios)).toEqual(Object.keys(englishPermissions.ios));
 });
+
+test('a French zero is singular on an engine without Intl.PluralRules', () => {
+  const { PluralRules } = Intl;
+  Reflect.deleteProperty(Intl, 'PluralRules');
+
+  let text = '';
+  jest.isolateModules(() => {
+    const { i18n } = jest.requireActual<typeof import('@/locales/i18n')>('@/locales/i18n');
+    text = i18n.t('cart:viewCart', { count: 0, lng: 'fr' });
+  });
+
+  Object.assign(Intl, { PluralRules });
+  expect(text).toMatch(/0 article$/);
+});
