@@ -11,6 +11,7 @@ import { synchroniseServerClock } from '@/lib/serverClock';
 import { useLanguageStore } from '@/store/language';
 import { useSessionStore } from '@/store/session';
 
+import { buildUser } from '../factories/user';
 import { streamConnections } from './fakeEventStream';
 import { handleRequest, mockApi, resetMockApi, unexpectedRequests } from './mockApi';
 
@@ -63,6 +64,8 @@ beforeEach(async () => {
   resetMockApi();
   // Every staff screen listens for new orders.
   mockApi('GET /shops/shop-1/board', { items: [] });
+  // Every live connection checks the account's language.
+  mockApi('GET /me', buildUser());
   streamConnections.length = 0;
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

@@ -1,3 +1,4 @@
+import { useAccountLanguageSync } from '@/hooks/useAccountLanguageSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { usePushTokenRegistration } from '@/hooks/usePushTokenRegistration';
 
@@ -5,5 +6,6 @@ import { usePushTokenRegistration } from '@/hooks/usePushTokenRegistration';
 export function LiveConnection({ token }: { token: string }): null {
   useLiveUpdates(token);
   usePushTokenRegistration();
+  useAccountLanguageSync();
   return null;
 }
