@@ -40,6 +40,8 @@ export const sizes = {
   heroRing: 88,
   timelineMarker: 28,
   mapPreview: 132,
+  /** Leaves room for the error message under the focused field. */
+  focusedFieldMargin: 48,
   glowHeight: 340,
   /** The widest that a column of text or a sheet gets on a tablet. */
   contentMaxWidth: 640,

@@ -9,17 +9,13 @@ import { Text } from './Text';
 interface FooterProps {
   children: ReactNode;
   caption?: string;
-  /** The tab bar already clears the bottom safe area. */
-  aboveTabBar?: boolean;
 }
 
 /** Holds the screen's main action. Pass it as the `footer` of a `Screen`. */
-export function Footer({ children, caption, aboveTabBar = false }: FooterProps): ReactElement {
+export function Footer({ children, caption }: FooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[styles.footer, { paddingBottom: spacing.md + (aboveTabBar ? 0 : insets.bottom) }]}
-    >
+    <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
       {children}
       {caption ? (
         <Text variant="small" color="muted" align="center">

@@ -9,9 +9,6 @@ import { applyOpacity, colors, durations, sizes, spacing } from '@/constants';
 
 import { useRefreshControl } from './useRefreshControl';
 
-/** Leaves room for the error message under the focused field. */
-const FOCUSED_FIELD_MARGIN = 48;
-
 function Glow({ color, isHidden }: { color: string; isHidden: boolean }): ReactElement {
   const fade = useAnimatedStyle(() => ({
     opacity: withTiming(isHidden ? 0 : 1, { duration: durations.normal }),
@@ -68,7 +65,7 @@ export function Screen({
         {header}
         {scroll ? (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+            bottomOffset={(footer ? footerHeight : 0) + sizes.focusedFieldMargin}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

@@ -1,11 +1,12 @@
 import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { colors, durations, opacities, radii, sizes, spacing } from '@/constants';
 
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -49,13 +50,7 @@ const SheetContent = memo(
           </View>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </>
     );
@@ -77,6 +72,8 @@ export function Sheet(props: SheetProps): ReactElement {
 
   useEffect(() => {
     if (!visible) return undefined;
+    // ActionSheet avoids only a keyboard that it saw open, so an earlier one would cover it.
+    Keyboard.dismiss();
     const showSheet = (): void => sheetRef.current?.show();
     const hideSheet = (): void => {
       if (!sheetRef.current?.isOpen()) return;
@@ -138,8 +135,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: { flex: 1 },
-  body: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
