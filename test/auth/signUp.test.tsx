@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { SignUpScreen } from '@/components/auth/SignUpScreen';
 import { useSessionStore } from '@/store/session';
@@ -152,4 +153,15 @@ test('leaves the form once the user discards it', async () => {
   await pressButton('Discard');
 
   expect(getCurrentLocation().pathname).toBe('/welcome');
+});
+
+test("asks before the system's back action discards typed text", async () => {
+  await renderApp('/welcome');
+  await pressButton('Create account');
+  fillFields({ 'Last name': 'Martin' });
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(getCurrentLocation().pathname).toBe('/sign-up');
 });

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +19,12 @@ export function ShopSearchHeader({
   onClose,
 }: ShopSearchHeaderProps): ReactElement {
   const { t } = useTranslation('shops');
+  const isFocused = useIsFocused();
+
+  // Android's back key and the iOS swipe close the search, as the header's button does.
+  // Under the cart the shop must stay removable, since a placed order dismisses both.
+  usePreventRemove(isFocused, onClose);
+
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label={t('closeSearch')} onPress={onClose} />
