@@ -20,5 +20,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also transforms the modules of its screens.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
