@@ -1,7 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { TextStyle } from 'react-native';
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter-Regular',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',

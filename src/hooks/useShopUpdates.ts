@@ -12,7 +12,7 @@ import {
 import { shopKeys } from './useShops';
 
 /** Returns a function that caches the server's copy of a shop and refetches the lists that show it. */
-export function useCacheShop(): (shop: Shop) => Promise<void> {
+function useCacheShop(): (shop: Shop) => Promise<void> {
   const queryClient = useQueryClient();
   return async (shop) => {
     // A read that started before the change would otherwise overwrite it.

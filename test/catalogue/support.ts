@@ -6,8 +6,8 @@ import { buildShop } from '@test/factories/shop';
 import { mockApi } from '@test/support/mockApi';
 
 export const LOAF = buildItem();
-export const BAGUETTE = buildItem({ id: 'item-2', name: 'Baguette', priceCents: 130 });
-export const ECLAIR = buildItem({
+const BAGUETTE = buildItem({ id: 'item-2', name: 'Baguette', priceCents: 130 });
+const ECLAIR = buildItem({
   id: 'item-3',
   categoryId: 'category-2',
   name: 'Éclair',
