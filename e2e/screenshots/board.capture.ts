@@ -1,0 +1,222 @@
+import type { Order } from '@/apis/orders';
+
+import { clickButton } from '../support/accountForms';
+import { type Account, callApi, createCustomer, signInSeededAccount } from '../support/api';
+import { test } from './fixtures';
+import {
+  closeSheet,
+  createEmptyShop,
+  type LineDraft,
+  orderItems,
+  pressControl,
+  scrollScreen,
+  suspendShop,
+  updateShop,
+  waitForText,
+} from './merchant';
+import { answerRequests, failRequests, goOffline, holdRequests } from './network';
+
+const TABLET_VIEWPORT = { width: 1180, height: 820 };
+const BOARD_PATH = /\/board$/;
+const CARD_PAYMENT = { paymentMethod: 'card_in_app', paymentToken: 'test_approve' };
+const CLIO = { plate: 'AB-123-CD', colour: 'blue', model: 'Clio' };
+const KANGOO = { plate: 'GH-482-KL', colour: 'white', model: 'Kangoo' };
+const LONGEST_NOTE =
+  'Derrière la camionnette blanche du fleuriste, en double file avec les feux de détresse, juste après le passage piéton';
+
+interface OrderDraft {
+  firstName: string;
+  lines: LineDraft[];
+  request: object;
+  /** The calls that follow placement, in order, with their bodies. */
+  actions?: Partial<Record<'accept' | 'ready' | 'eta' | 'arrive', object>>;
+}
+
+const BUSY_MORNING: OrderDraft[] = [
+  {
+    firstName: 'Camille',
+    lines: [
+      { name: 'Baguette tradition', qty: 2 },
+      { name: 'Pain de campagne', qty: 1 },
+    ],
+    request: { carPaymentMethod: 'card' },
+    actions: { accept: {}, ready: {}, arrive: { vehicle: CLIO, parkingNote: 'Place 4' } },
+  },
+  {
+    firstName: 'Inès',
+    lines: [{ name: 'Paris-Brest', qty: 2 }],
+    request: { vehicle: KANGOO, carPaymentMethod: 'cash', tenderedCents: 2000 },
+    actions: { accept: {}, ready: {}, eta: { etaMinutes: 10 } },
+  },
+  {
+    firstName: 'Yann',
+    lines: [
+      { name: 'Pain aux céréales', qty: 1, note: 'Tranché' },
+      { name: 'Quiche lorraine', qty: 2 },
+      { name: 'Flan parisien', qty: 2 },
+    ],
+    request: CARD_PAYMENT,
+    actions: { accept: {} },
+  },
+  {
+    firstName: 'Louis',
+    lines: [
+      { name: 'Croissant', qty: 4 },
+      { name: 'Tarte aux pommes', qty: 1, note: 'Coupée en six, merci' },
+    ],
+    request: { ...CARD_PAYMENT, allowMissingItems: true },
+  },
+  { firstName: 'Nadia', lines: [{ name: 'Jambon-beurre', qty: 2 }], request: {} },
+];
+
+const LONGEST_ORDER: OrderDraft = {
+  firstName: 'Marie-Bénédicte Anne-Charlotte Élisabeth Joséphine',
+  lines: [{ name: 'Cookie chocolat noisette', qty: 20, note: LONGEST_NOTE }],
+  request: { carPaymentMethod: 'cash', tenderedCents: 10_000 },
+  actions: {
+    accept: {},
+    ready: {},
+    arrive: {
+      vehicle: { plate: '1234 ABC 974', colour: 'silver', model: 'Grand C4 SpaceTourer' },
+      parkingNote: LONGEST_NOTE,
+    },
+  },
+};
+
+async function createOrder(merchant: Account, draft: OrderDraft): Promise<void> {
+  const customer = await createCustomer(draft.firstName);
+  const order = await orderItems(customer, merchant, draft.lines, draft.request);
+  for (const [action, body] of Object.entries(draft.actions ?? {})) {
+    const account = action === 'eta' || action === 'arrive' ? customer : merchant;
+    await callApi(`POST /orders/${order.id}/${action}`, { account, body });
+  }
+}
+
+/** The seeded shop is shared with the other captures, which expect no open order. */
+async function clearBoard(account: Account): Promise<void> {
+  const route = `GET /shops/${account.user.shopId}/board`;
+  const { items: orders } = await callApi<{ items: Order[] }>(route, { account });
+  for (const { id, status, paymentMethod } of orders) {
+    if (status === 'submitted') {
+      await callApi(`POST /orders/${id}/refuse`, { account, body: { reason: 'Rupture de stock' } });
+    } else {
+      const body = { reason: 'collected_inside', paymentCollected: paymentMethod === 'pay_at_car' };
+      await callApi(`POST /orders/${id}/terminate`, { account, body });
+    }
+  }
+}
+
+test.describe('the seeded shop', () => {
+  let merchant: Account;
+
+  test.beforeEach(async () => {
+    merchant = await signInSeededAccount('merchant');
+    await clearBoard(merchant);
+    for (const draft of BUSY_MORNING) await createOrder(merchant, draft);
+  });
+
+  test.afterEach(() => clearBoard(merchant));
+
+  test('board', async ({ openApp, capture, t }) => {
+    const page = await openApp({ account: merchant });
+    await waitForText(page, t('board:connection.live'));
+    await waitForText(page, 'Louis');
+    await capture(page, 'board-new');
+
+    const louisCard = page.getByRole('group', { name: 'Louis' });
+    await louisCard.getByRole('button', { name: t('board:card.adjustShort') }).click();
+    await pressControl(page, 'button', t('core:decrease', { name: 'Croissant' }));
+    await capture(page, 'board-acceptance');
+    await closeSheet(page);
+
+    await louisCard.getByRole('button', { name: t('board:card.refuse') }).click();
+    await capture(page, 'board-refusal');
+    await closeSheet(page);
+
+    await pressControl(page, 'tab', t('board:columns.accepted'));
+    await pressControl(page, 'checkbox', 'Pain aux céréales');
+    await capture(page, 'board-preparation');
+
+    await clickButton(page, t('board:card.closeOrder'));
+    await pressControl(page, 'radio', t('orders:termination.reasons.no_show'));
+    await capture(page, 'board-termination');
+    await closeSheet(page);
+
+    await pressControl(page, 'tab', t('board:columns.ready'));
+    await capture(page, 'board-ready');
+
+    await pressControl(page, 'tab', t('board:columns.arrived'));
+    await capture(page, 'board-outside');
+
+    const phoneViewport = page.viewportSize()!;
+    await page.setViewportSize(TABLET_VIEWPORT);
+    await capture(page, 'board-tablet');
+    await page.setViewportSize(phoneViewport);
+
+    await pressControl(page, 'tab', t('common:tabs.sales'));
+    await waitForText(page, t('sales:takings'));
+    await capture(page, 'board-waiting-car');
+
+    await pressControl(page, 'button', t('board:outside.banner', { count: 1, name: 'Camille' }));
+    await clickButton(page, t('board:outside.handedOver'));
+    await capture(page, 'board-handover');
+
+    await clickButton(page, t('board:handover.confirm'));
+    await waitForText(page, t('board:empty.arrived.title'));
+    await page
+      .getByText(t('board:handover.done', { name: 'Camille' }))
+      .waitFor({ state: 'hidden' });
+    await capture(page, 'board-outside-empty');
+
+    await createOrder(merchant, LONGEST_ORDER);
+    await waitForText(page, LONGEST_ORDER.firstName);
+    await capture(page, 'board-outside-longest');
+    await scrollScreen(page, 1000);
+    await capture(page, 'board-outside-longest-end');
+
+    await pressControl(page, 'tab', t('board:columns.submitted'));
+    await goOffline(page);
+    await waitForText(page, t('board:connection.offlineTitle'));
+    await capture(page, 'board-offline');
+  });
+});
+
+test('board notices', async ({ openApp, capture, t }) => {
+  const merchant = await createEmptyShop();
+  const page = await openApp({ account: merchant, path: 'about:blank' });
+  const releaseBoard = await holdRequests(page, /\/shops\/.*\/board$/);
+  await page.goto('/');
+  await waitForText(page, t('board:title'));
+  await capture(page, 'board-loading');
+
+  const restoreBoard = await failRequests(page, BOARD_PATH);
+  await waitForText(page, t('core:loadFailed'));
+  await capture(page, 'board-error');
+
+  await releaseBoard();
+  await restoreBoard();
+  await waitForText(page, t('settings:setup.hours.pending'));
+  await capture(page, 'board-setup');
+
+  await suspendShop(merchant);
+  await waitForText(page, t('settings:suspension.title'));
+  await capture(page, 'board-suspended');
+});
+
+test('board pause', async ({ openApp, capture, t }) => {
+  const merchant = await signInSeededAccount('merchant');
+  const page = await openApp({ account: merchant, path: 'about:blank' });
+  await answerRequests(page, BOARD_PATH, { items: [] });
+  await failRequests(page, /^\/events$/);
+  await page.goto('/');
+  await waitForText(page, t('board:connection.delayedTitle'));
+  await capture(page, 'board-disconnected');
+
+  await clickButton(page, t('settings:orderTaking.states.open'));
+  await capture(page, 'board-order-taking');
+
+  await clickButton(page, t('settings:orderTaking.pauseFor', { count: 30 }));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await updateShop(merchant, { pauseMinutes: null });
+  await capture(page, 'board-paused');
+});

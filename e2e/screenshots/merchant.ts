@@ -1,0 +1,90 @@
+/** Test data and navigation that the captures of the staff's screens share. */
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Catalogue } from '@/apis/catalogue';
+import type { Order } from '@/apis/orders';
+
+import { type Account, callApi, createShop, signInSeededAccount } from '../support/api';
+
+export const LONGEST_SHOP_NAME = 'Aux Délices de la Presqu’île, épicerie fine depuis 1921';
+
+export interface LineDraft {
+  name: string;
+  qty: number;
+  note?: string;
+}
+
+export function getCatalogue(merchant: Account): Promise<Catalogue> {
+  return callApi(`GET /shops/${merchant.user.shopId}/catalogue`, { account: merchant });
+}
+
+export function updateShop(merchant: Account, body: object): Promise<unknown> {
+  return callApi(`PATCH /shops/${merchant.user.shopId}`, { account: merchant, body });
+}
+
+/** Returns the staff account of a shop that has no hours and no items yet. */
+export async function createEmptyShop(): Promise<Account> {
+  const { merchant } = await createShop(LONGEST_SHOP_NAME);
+  const [category] = (await getCatalogue(merchant)).categories;
+  await callApi(`DELETE /categories/${category.id}?deleteItems=true`, { account: merchant });
+  await updateShop(merchant, { hours: [] });
+  return merchant;
+}
+
+/** Also keeps the shop out of the customer's captures, which show the seeded town. */
+export async function suspendShop(merchant: Account): Promise<void> {
+  await callApi(`POST /admin/shops/${merchant.user.shopId}/suspend`, {
+    account: await signInSeededAccount('operator'),
+    body: { reason: 'Travaux dans la rue' },
+  });
+}
+
+/** Orders items of the merchant's shop by name. `overrides` replaces fields of the request. */
+export async function orderItems(
+  customer: Account,
+  merchant: Account,
+  drafts: LineDraft[],
+  overrides: object,
+): Promise<Order> {
+  const items = (await getCatalogue(merchant)).categories.flatMap((category) => category.items);
+  const lines = drafts.map(({ name, ...line }) => ({
+    ...line,
+    item: items.find((item) => item.name === name)!,
+  }));
+  return callApi('POST /orders', {
+    account: customer,
+    headers: { 'Idempotency-Key': randomUUID() },
+    body: {
+      shopId: merchant.user.shopId,
+      lines: lines.map(({ item, qty, note }) => ({ itemId: item.id, qty, note })),
+      paymentMethod: 'pay_at_car',
+      expectedTotalCents: lines.reduce((total, { item, qty }) => total + qty * item.priceCents, 0),
+      ...overrides,
+    },
+  });
+}
+
+/** Presses the topmost control of `role` whose name contains `name`. */
+export function pressControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string | RegExp,
+): Promise<void> {
+  return page.getByRole(role, { name }).last().click();
+}
+
+export function waitForText(page: Page, text: string): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+export async function scrollScreen(page: Page, pixelCount: number): Promise<void> {
+  await page.mouse.move(10, 500);
+  await page.mouse.wheel(0, pixelCount);
+}

@@ -1,0 +1,79 @@
+import { clickButton } from '../support/accountForms';
+import { signInSeededAccount } from '../support/api';
+import { test } from './fixtures';
+import {
+  closeSheet,
+  createEmptyShop,
+  pressControl,
+  scrollScreen,
+  suspendShop,
+  waitForText,
+} from './merchant';
+import { failRequests, goOffline, holdRequests } from './network';
+
+const SALES_PATH = /\/sales(\/orders)?$/;
+
+test('sales', async ({ openApp, capture, t }) => {
+  const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/sales' });
+  await pressControl(page, 'tab', t('sales:periods.week'));
+  // The current week may have only just begun.
+  await clickButton(page, t('sales:previous.week'));
+  await waitForText(page, t('sales:takings'));
+  await page.locator('[aria-busy="true"]').waitFor({ state: 'hidden' });
+  await capture(page, 'sales');
+  await scrollScreen(page, 2000);
+  await capture(page, 'sales-end');
+
+  await pressControl(page, 'tab', t('sales:periods.month'));
+  await clickButton(page, t('sales:previous.month'));
+  await page.locator('[aria-busy="true"]').waitFor({ state: 'hidden' });
+  await scrollScreen(page, 300);
+  await capture(page, 'sales-month');
+
+  await clickButton(page, t('sales:history.title'));
+  await waitForText(page, '€');
+  await capture(page, 'order-history');
+  await page.getByRole('button', { name: '€' }).first().click();
+  await capture(page, 'order-history-detail');
+  await closeSheet(page);
+
+  await page.getByRole('searchbox').fill('ZZ-999-ZZ');
+  await waitForText(page, t('sales:history.noMatchTitle'));
+  await capture(page, 'order-history-no-match');
+
+  await clickButton(page, t('core:back'));
+  await goOffline(page);
+  await scrollScreen(page, -2000);
+  await waitForText(page, t('core:offline'));
+  await capture(page, 'sales-offline');
+});
+
+test('first sales', async ({ openApp, capture, t }) => {
+  const merchant = await createEmptyShop();
+  await suspendShop(merchant);
+  const page = await openApp({ account: merchant, path: 'about:blank' });
+  const releaseSales = await holdRequests(page, SALES_PATH);
+  await page.goto('/sales');
+  await waitForText(page, t('sales:subtitle'));
+  await capture(page, 'sales-loading');
+
+  await clickButton(page, t('sales:history.title'));
+  await capture(page, 'order-history-loading');
+
+  const restoreSales = await failRequests(page, SALES_PATH);
+  await waitForText(page, t('core:loadFailed'));
+  await capture(page, 'order-history-error');
+  await clickButton(page, t('core:back'));
+  await waitForText(page, t('core:loadFailed'));
+  await capture(page, 'sales-error');
+
+  await releaseSales();
+  await restoreSales();
+  await clickButton(page, t('core:retry'));
+  await waitForText(page, t('sales:empty.title'));
+  await capture(page, 'sales-empty');
+
+  await clickButton(page, t('sales:history.title'));
+  await waitForText(page, t('sales:history.emptyTitle'));
+  await capture(page, 'order-history-empty');
+});
