@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants';
 
@@ -16,6 +16,9 @@ interface HeaderProps {
 
 /** The large header of a tab. */
 export function Header({ title, subtitle, trailing }: HeaderProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  // A long subtitle wraps, and does not push `trailing` to a line of its own.
+  const maxWidth = trailing ? (width / 2) * Math.max(fontScale, 1) : undefined;
   return (
     <View style={[styles.header, styles.wrapping]}>
       <View style={styles.largeTitles}>
@@ -23,7 +26,7 @@ export function Header({ title, subtitle, trailing }: HeaderProps): ReactElement
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={2} style={{ maxWidth }}>
             {subtitle}
           </Text>
         ) : null}

@@ -85,9 +85,23 @@ export function SkeletonCards({ count = 4, style }: SkeletonCardsProps): ReactEl
   );
 }
 
+/** The blocks of rows that have a small tile and two lines. Put them in a `SkeletonGroup`. */
+export function SkeletonRows({ count }: { count: number }): ReactElement[] {
+  return Array.from({ length: count }, (_, index) => (
+    <View key={index} style={styles.row}>
+      <Skeleton width={sizes.tileSmall} height={sizes.tileSmall} radius={radii.input} />
+      <View style={styles.lines}>
+        <Skeleton width="60%" />
+        <Skeleton width="30%" height={spacing.md} />
+      </View>
+    </View>
+  ));
+}
+
 const styles = StyleSheet.create({
   block: { backgroundColor: colors.control },
   group: { gap: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -29,7 +29,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, waitForSheetToClose } from './Sheet';
-export { Skeleton, SkeletonCards, SkeletonGroup } from './Skeleton';
+export { Skeleton, SkeletonCards, SkeletonGroup, SkeletonRows } from './Skeleton';
 export { StatTile } from './StatTile';
 export { Stepper } from './Stepper';
 export { Switch } from './Switch';
