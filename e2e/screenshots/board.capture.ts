@@ -2,22 +2,20 @@ import type { Order } from '@/apis/orders';
 
 import { clickButton } from '../support/accountForms';
 import { type Account, callApi, createCustomer, signInSeededAccount } from '../support/api';
+import { findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
 import {
   closeSheet,
   createEmptyShop,
   type LineDraft,
   orderItems,
-  pressControl,
-  scrollScreen,
   suspendShop,
   updateShop,
-  waitForText,
 } from './merchant';
 import { answerRequests, failRequests, goOffline, holdRequests } from './network';
 
 const TABLET_VIEWPORT = { width: 1180, height: 820 };
-const BOARD_PATH = /\/board$/;
+const BOARD_PATH = /^\/shops\/.+\/board$/;
 const CARD_PAYMENT = { paymentMethod: 'card_in_app', paymentToken: 'test_approve' };
 const CLIO = { plate: 'AB-123-CD', colour: 'blue', model: 'Clio' };
 const KANGOO = { plate: 'GH-482-KL', colour: 'white', model: 'Kangoo' };
@@ -71,7 +69,13 @@ const BUSY_MORNING: OrderDraft[] = [
 
 const LONGEST_ORDER: OrderDraft = {
   firstName: 'Marie-Bénédicte Anne-Charlotte Élisabeth Joséphine',
-  lines: [{ name: 'Cookie chocolat noisette', qty: 20, note: LONGEST_NOTE }],
+  lines: [
+    {
+      name: 'Cookie chocolat noisette',
+      qty: 20,
+      note: 'Dans quatre sachets de cinq, avec un ruban, merci',
+    },
+  ],
   request: { carPaymentMethod: 'cash', tenderedCents: 10_000 },
   actions: {
     accept: {},
@@ -125,7 +129,7 @@ test.describe('the seeded shop', () => {
 
     const louisCard = page.getByRole('group', { name: 'Louis' });
     await louisCard.getByRole('button', { name: t('board:card.adjustShort') }).click();
-    await pressControl(page, 'button', t('core:decrease', { name: 'Croissant' }));
+    await pressButton(page, t('core:decrease', { name: 'Croissant' }));
     await capture(page, 'board-acceptance');
     await closeSheet(page);
 
@@ -133,31 +137,26 @@ test.describe('the seeded shop', () => {
     await capture(page, 'board-refusal');
     await closeSheet(page);
 
-    await pressControl(page, 'tab', t('board:columns.accepted'));
-    await pressControl(page, 'checkbox', 'Pain aux céréales');
+    await findControl(page, 'tab', t('board:columns.accepted')).click();
+    await findControl(page, 'checkbox', '1 × Pain aux céréales').click();
     await capture(page, 'board-preparation');
 
     await clickButton(page, t('board:card.closeOrder'));
-    await pressControl(page, 'radio', t('orders:termination.reasons.no_show'));
+    await findControl(page, 'radio', t('orders:termination.reasons.no_show')).click();
     await capture(page, 'board-termination');
     await closeSheet(page);
 
-    await pressControl(page, 'tab', t('board:columns.ready'));
+    await findControl(page, 'tab', t('board:columns.ready')).click();
     await capture(page, 'board-ready');
 
-    await pressControl(page, 'tab', t('board:columns.arrived'));
+    await findControl(page, 'tab', t('board:columns.arrived')).click();
     await capture(page, 'board-outside');
 
-    const phoneViewport = page.viewportSize()!;
-    await page.setViewportSize(TABLET_VIEWPORT);
-    await capture(page, 'board-tablet');
-    await page.setViewportSize(phoneViewport);
-
-    await pressControl(page, 'tab', t('common:tabs.sales'));
+    await findControl(page, 'tab', t('common:tabs.sales')).click();
     await waitForText(page, t('sales:takings'));
     await capture(page, 'board-waiting-car');
 
-    await pressControl(page, 'button', t('board:outside.banner', { count: 1, name: 'Camille' }));
+    await pressButton(page, t('board:outside.banner', { count: 1, name: 'Camille' }));
     await clickButton(page, t('board:outside.handedOver'));
     await capture(page, 'board-handover');
 
@@ -171,20 +170,27 @@ test.describe('the seeded shop', () => {
     await createOrder(merchant, LONGEST_ORDER);
     await waitForText(page, LONGEST_ORDER.firstName);
     await capture(page, 'board-outside-longest');
-    await scrollScreen(page, 1000);
+    await scrollBy(page, 1000);
     await capture(page, 'board-outside-longest-end');
 
-    await pressControl(page, 'tab', t('board:columns.submitted'));
+    await findControl(page, 'tab', t('board:columns.submitted')).click();
     await goOffline(page);
     await waitForText(page, t('board:connection.offlineTitle'));
     await capture(page, 'board-offline');
+  });
+
+  test('board on a tablet', async ({ openApp, capture, t }) => {
+    const page = await openApp({ account: merchant, viewport: TABLET_VIEWPORT });
+    await waitForText(page, t('board:connection.live'));
+    await waitForText(page, 'Louis');
+    await capture(page, 'board-tablet');
   });
 });
 
 test('board notices', async ({ openApp, capture, t }) => {
   const merchant = await createEmptyShop();
   const page = await openApp({ account: merchant, path: 'about:blank' });
-  const releaseBoard = await holdRequests(page, /\/shops\/.*\/board$/);
+  const releaseBoard = await holdRequests(page, BOARD_PATH);
   await page.goto('/');
   await waitForText(page, t('board:title'));
   await capture(page, 'board-loading');
@@ -217,6 +223,6 @@ test('board pause', async ({ openApp, capture, t }) => {
 
   await clickButton(page, t('settings:orderTaking.pauseFor', { count: 30 }));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await updateShop(merchant, { pauseMinutes: null });
   await capture(page, 'board-paused');
+  await updateShop(merchant, { pauseMinutes: null });
 });

@@ -2,22 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { clickButton, fillFields } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
+import { findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import {
-  closeSheet,
-  createEmptyShop,
-  pressControl,
-  scrollScreen,
-  suspendShop,
-  waitForText,
-} from './merchant';
+import { closeSheet, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const CATALOGUE_PATH = /\/catalogue$/;
 const LONGEST_ITEM_NAME =
   'Coffret dégustation de confitures artisanales aux fruits du verger, douze pots';
 
-/** Three bakery rows of each outcome but "unchanged". */
+/** Has new, changed, unchanged and rejected rows for the seeded bakery. */
 const PRICE_UPDATE_CSV = `Réf;Désignation;Rayon;Prix HT;Prix TTC
 ;Baguette tradition;Pains;1,33;1,40
 ;Pain complet;Pains;3,22;3,40
@@ -47,7 +41,10 @@ async function uploadCsv(page: Page, buttonName: string, text: string): Promise<
 }
 
 test('catalogue', async ({ openApp, capture, t }) => {
-  const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/catalogue' });
+  const page = await openApp({
+    account: await signInSeededAccount('merchant'),
+    path: '/catalogue',
+  });
   await waitForText(page, 'Pain aux noix');
   await capture(page, 'catalogue');
 
@@ -55,14 +52,14 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await capture(page, 'catalogue-item-actions');
   await closeSheet(page);
 
-  await pressControl(page, 'button', /^Pain de campagne,/);
+  await pressButton(page, 'Pain de campagne,');
   await capture(page, 'item');
-  await scrollScreen(page, 600);
+  await scrollBy(page, 600);
   await capture(page, 'item-middle');
   await clickButton(page, t('catalogue:actions.delete'));
   await capture(page, 'item-deletion');
   await closeSheet(page);
-  await scrollScreen(page, 2000);
+  await scrollBy(page, 2000);
   await capture(page, 'item-end');
   await clickButton(page, t('core:back'));
 
@@ -78,27 +75,27 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await clickButton(page, t('catalogue:tools.title'));
   await capture(page, 'catalogue-tools');
 
-  await pressControl(page, 'button', t('catalogue:categories.title'));
+  await pressButton(page, t('catalogue:categories.title'));
   await capture(page, 'categories');
   await clickButton(page, t('catalogue:categories.new'));
   await capture(page, 'category-name');
   await closeSheet(page);
 
-  await pressControl(page, 'button', 'Viennoiseries');
+  await pressButton(page, 'Viennoiseries');
   await capture(page, 'category-actions');
   await clickButton(page, t('catalogue:delete'));
   await waitForText(page, t('catalogue:deleteCategory.move', { count: 2 }));
   await capture(page, 'category-deletion');
   await closeSheet(page);
 
-  await pressControl(page, 'button', 'Viennoiseries');
+  await pressButton(page, 'Viennoiseries');
   await clickButton(page, t('catalogue:reorder.items'));
   await capture(page, 'item-order');
   await clickButton(page, t('core:back'));
   await clickButton(page, t('core:back'));
 
   await clickButton(page, t('catalogue:tools.title'));
-  await pressControl(page, 'button', t('catalogue:tools.import'));
+  await pressButton(page, t('catalogue:tools.import'));
   await capture(page, 'import-file');
 
   const chooseFile = t('catalogueImport:file.choose');
@@ -109,14 +106,14 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await uploadCsv(page, chooseFile, PRICE_UPDATE_CSV);
   await waitForText(page, t('catalogueImport:mapping.title'));
   await capture(page, 'import-mapping');
-  await pressControl(page, 'button', 'Prix TTC');
+  await pressButton(page, t('catalogue:fields.price'));
   await capture(page, 'import-column');
   await closeSheet(page);
 
   await clickButton(page, t('catalogueImport:mapping.continue'));
-  await pressControl(page, 'tab', new RegExp(`^${t('catalogueImport:outcomes.changed')}`));
+  await findControl(page, 'tab', t('catalogueImport:outcomes.changed')).click();
   await capture(page, 'import-preview');
-  await pressControl(page, 'tab', t('catalogueImport:outcomes.rejected'));
+  await findControl(page, 'tab', t('catalogueImport:outcomes.rejected')).click();
   await capture(page, 'import-rejected');
 });
 
@@ -146,7 +143,7 @@ test('new catalogue', async ({ openApp, capture, t }) => {
   await clickButton(page, t('core:back'));
   await clickButton(page, t('core:discard.confirm'));
 
-  await pressControl(page, 'button', t('catalogue:tools.import'));
+  await pressButton(page, t('catalogue:tools.import'));
   await uploadCsv(page, t('catalogueImport:file.choose'), buildLargeCsv(2300));
   await clickButton(page, t('catalogueImport:mapping.continue'));
   await waitForText(page, LONGEST_ITEM_NAME);

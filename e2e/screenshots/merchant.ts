@@ -8,7 +8,7 @@ import type { Order } from '@/apis/orders';
 
 import { type Account, callApi, createShop, signInSeededAccount } from '../support/api';
 
-export const LONGEST_SHOP_NAME = 'Aux Délices de la Presqu’île, épicerie fine depuis 1921';
+const LONGEST_SHOP_NAME = 'Aux Délices de la Presqu’île, épicerie fine depuis 1921';
 
 export interface LineDraft {
   name: string;
@@ -16,7 +16,7 @@ export interface LineDraft {
   note?: string;
 }
 
-export function getCatalogue(merchant: Account): Promise<Catalogue> {
+function getCatalogue(merchant: Account): Promise<Catalogue> {
   return callApi(`GET /shops/${merchant.user.shopId}/catalogue`, { account: merchant });
 }
 
@@ -66,25 +66,8 @@ export async function orderItems(
   });
 }
 
-/** Presses the topmost control of `role` whose name contains `name`. */
-export function pressControl(
-  page: Page,
-  role: Parameters<Page['getByRole']>[0],
-  name: string | RegExp,
-): Promise<void> {
-  return page.getByRole(role, { name }).last().click();
-}
-
-export function waitForText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
 export async function closeSheet(page: Page): Promise<void> {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-
-export async function scrollScreen(page: Page, pixelCount: number): Promise<void> {
-  await page.mouse.move(10, 500);
-  await page.mouse.wheel(0, pixelCount);
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: /^(Close|Fermer)$/ }).click();
+  await sheet.waitFor({ state: 'hidden' });
 }

@@ -1,33 +1,27 @@
 import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
+import { findControl, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import {
-  closeSheet,
-  createEmptyShop,
-  pressControl,
-  scrollScreen,
-  suspendShop,
-  waitForText,
-} from './merchant';
+import { closeSheet, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const SALES_PATH = /\/sales(\/orders)?$/;
 
 test('sales', async ({ openApp, capture, t }) => {
   const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/sales' });
-  await pressControl(page, 'tab', t('sales:periods.week'));
+  await findControl(page, 'tab', t('sales:periods.week')).click();
   // The current week may have only just begun.
   await clickButton(page, t('sales:previous.week'));
   await waitForText(page, t('sales:takings'));
   await page.locator('[aria-busy="true"]').waitFor({ state: 'hidden' });
   await capture(page, 'sales');
-  await scrollScreen(page, 2000);
+  await scrollBy(page, 2000);
   await capture(page, 'sales-end');
 
-  await pressControl(page, 'tab', t('sales:periods.month'));
+  await findControl(page, 'tab', t('sales:periods.month')).click();
   await clickButton(page, t('sales:previous.month'));
   await page.locator('[aria-busy="true"]').waitFor({ state: 'hidden' });
-  await scrollScreen(page, 300);
+  await scrollBy(page, 300);
   await capture(page, 'sales-month');
 
   await clickButton(page, t('sales:history.title'));
@@ -43,7 +37,7 @@ test('sales', async ({ openApp, capture, t }) => {
 
   await clickButton(page, t('core:back'));
   await goOffline(page);
-  await scrollScreen(page, -2000);
+  await scrollBy(page, -2000);
   await waitForText(page, t('core:offline'));
   await capture(page, 'sales-offline');
 });

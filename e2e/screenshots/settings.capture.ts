@@ -1,14 +1,10 @@
+import { expect } from '@playwright/test';
+
 import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
+import { findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import {
-  closeSheet,
-  createEmptyShop,
-  pressControl,
-  scrollScreen,
-  suspendShop,
-  waitForText,
-} from './merchant';
+import { closeSheet, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const SHOP_PATH = /^\/shops\/[^/]+$/;
@@ -18,34 +14,34 @@ test('settings', async ({ openApp, capture, t }) => {
   await waitForText(page, t('settings:orderTaking.switch'));
   await capture(page, 'settings');
 
-  await pressControl(page, 'button', t('settings:preparation.title'));
+  await pressButton(page, t('settings:preparation.title'));
   await capture(page, 'settings-preparation');
   await closeSheet(page);
 
-  await pressControl(page, 'button', t('settings:orderCap.title'));
+  await pressButton(page, t('settings:orderCap.title'));
   await capture(page, 'settings-order-limit');
   await closeSheet(page);
 
-  await pressControl(page, 'button', t('settings:phone.title'));
+  await pressButton(page, t('settings:phone.title'));
   await capture(page, 'settings-phone');
   await closeSheet(page);
 
-  await pressControl(page, 'button', t('settings:cover.title'));
+  await pressButton(page, t('settings:cover.title'));
   await capture(page, 'settings-cover');
   await closeSheet(page);
-  await scrollScreen(page, 2000);
+  await scrollBy(page, 2000);
   await capture(page, 'settings-end');
 
-  await pressControl(page, 'button', t('settings:stoppingPoint.title'));
+  await pressButton(page, t('settings:stoppingPoint.title'));
   await capture(page, 'stopping-point');
   await clickButton(page, t('core:back'));
 
-  await pressControl(page, 'button', t('settings:address.title'));
+  await pressButton(page, t('settings:address.title'));
   await capture(page, 'shop-address');
   await clickButton(page, t('core:back'));
 
   await goOffline(page);
-  await scrollScreen(page, -2000);
+  await scrollBy(page, -2000);
   await capture(page, 'settings-offline');
 });
 
@@ -67,25 +63,25 @@ test('first settings', async ({ openApp, capture, t }) => {
   await waitForText(page, t('settings:suspension.title'));
   await capture(page, 'settings-suspended');
 
-  await pressControl(page, 'button', t('settings:setup.hours.pending'));
+  await pressButton(page, t('settings:setup.hours.pending'));
   await capture(page, 'shop-hours-empty');
-  await pressControl(page, 'button', t('settings:hours.presets.middayBreak'));
+  await pressButton(page, t('settings:hours.presets.middayBreak'));
   await capture(page, 'shop-hours');
-  await pressControl(page, 'button', t('shops:weekdays.tuesday'));
-  await pressControl(page, 'checkbox', t('shops:weekdays.sunday').slice(0, 3));
+  await pressButton(page, t('shops:weekdays.tuesday'));
+  await findControl(page, 'checkbox', t('shops:weekdays.sunday').slice(0, 3)).click();
   await capture(page, 'shop-hours-day');
   await clickButton(page, t('settings:hours.done'));
   await clickButton(page, t('settings:save'));
 
-  await pressControl(page, 'button', t('settings:closures.title'));
-  await page.getByText(t('settings:saved'), { exact: true }).waitFor({ state: 'hidden' });
+  await pressButton(page, t('settings:closures.title'));
+  await expect(page.getByText(t('settings:saved'), { exact: true })).not.toBeInViewport();
   await capture(page, 'shop-closures-empty');
   await clickButton(page, t('settings:closures.add'));
   await clickButton(page, t('settings:closures.nextMonth'));
-  await pressControl(page, 'checkbox', /^9 /);
-  await pressControl(page, 'checkbox', /^23 /);
+  await findControl(page, 'checkbox', '9 ').click();
+  await findControl(page, 'checkbox', '23 ').click();
   await capture(page, 'shop-closures-calendar');
-  await pressControl(page, 'button', t('settings:closures.confirm', { dates: '' }));
+  await pressButton(page, t('settings:closures.confirm', { dates: '' }));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await capture(page, 'shop-closures');
 });
