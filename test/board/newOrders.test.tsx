@@ -24,6 +24,12 @@ describe('the card', () => {
     }
   });
 
+  test('names the card as the payment method while the amount is only held', async () => {
+    await renderBoard([buildOrder({ paymentMethod: 'card_in_app', paymentStatus: 'authorised' })]);
+
+    expect(getCard().getByText('Card')).toBeOnTheScreen();
+  });
+
   test('shows the time elapsed and the time left', async () => {
     const times = { submittedAt: getTimeFromNow(-2.5), expiresAt: getTimeFromNow(12.5) };
 

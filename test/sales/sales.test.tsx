@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SalesScreen } from '@/components/sales/SalesScreen';
 import { XLSX_MIME_TYPE } from '@/lib/spreadsheets';
@@ -112,4 +113,13 @@ test('a failed export says why and shares nothing', async () => {
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(adapters.fileSharing.shareFile).not.toHaveBeenCalled();
+});
+
+test('says that it is offline as soon as the network is lost', async () => {
+  await renderSales();
+  await screen.findByText('€27.00');
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
 });

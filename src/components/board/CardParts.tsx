@@ -13,22 +13,29 @@ import type { OrderCardProps } from './cardActions';
 import { EtaBadge, OrderAge, ReadyTimeBadge } from './OrderTimers';
 import { useBoardLayout } from './useBoardLayout';
 
-/** Under this width the name takes the whole row, so that a badge never truncates it. */
+/** Under this width the name takes the whole row, so that `trailing` never squeezes it. */
 const MIN_IDENTITY_WIDTH = 120;
 
 interface CardHeaderProps {
   order: Order;
+  /** Sits beside the name, which leaves the whole next line to the number and the age. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function CardHeader({ order, trailing }: CardHeaderProps): ReactElement {
+export function CardHeader({ order, badge, trailing }: CardHeaderProps): ReactElement {
   const { isNarrow } = useBoardLayout();
   return (
     <CardRow>
       <View accessible style={styles.identity}>
         {!isNarrow && <RingedInitial name={order.customer.firstName} />}
         <View style={styles.text}>
-          <Text variant="bodyStrong">{order.customer.firstName}</Text>
+          <CardRow>
+            <Text variant="bodyStrong" style={styles.name}>
+              {order.customer.firstName}
+            </Text>
+            {badge}
+          </CardRow>
           <OrderAge order={order} />
         </View>
       </View>
@@ -123,6 +130,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  name: { flexGrow: 1, flexShrink: 1 },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 });

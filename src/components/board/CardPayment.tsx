@@ -10,13 +10,18 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { CardRow } from './CardParts';
 
 export function OrderTotal({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('board');
   const { formatMoney } = useFormatters();
   return (
     <CardRow>
       <Text variant="heading" color="gold" tabular style={styles.amount}>
         {formatMoney(order.totalCents)}
       </Text>
-      <PaymentStateBadge order={order} />
+      {order.paymentStatus === 'authorised' ? (
+        <Badge tone="action" icon="credit-card" label={t('payment.card')} />
+      ) : (
+        <PaymentStateBadge order={order} />
+      )}
     </CardRow>
   );
 }

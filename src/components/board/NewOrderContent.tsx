@@ -21,7 +21,7 @@ export function NewOrderContent({ order, actions }: OrderCardProps): ReactElemen
 
   return (
     <>
-      <CardHeader order={order} trailing={<TimeLeftBadge order={order} />} />
+      <CardHeader order={order} badge={<TimeLeftBadge order={order} />} />
       <CardBadges order={order} />
       <CardLines order={order} />
       <OrderTotal order={order} />

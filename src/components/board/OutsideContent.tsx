@@ -17,6 +17,9 @@ import { AmountDue } from './CardPayment';
 import { WaitTimer } from './OrderTimers';
 import { useBoardLayout } from './useBoardLayout';
 
+/** A longer note is a sentence, which heading type would spread over the whole card. */
+const MAX_HEADING_NOTE_LENGTH = 24;
+
 function WaitingVehicle({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('board');
   const { getVehicleLabel } = useLabels();
@@ -39,7 +42,7 @@ function WaitingVehicle({ order }: { order: Order }): ReactElement {
           <View style={styles.detail}>
             <Icon name="local-parking" size={sizes.iconLarge} color="gold" />
             <Text
-              variant="heading"
+              variant={parkingNote.length > MAX_HEADING_NOTE_LENGTH ? 'bodyStrong' : 'heading'}
               accessibilityLabel={t('outside.parkingNote', { note: parkingNote })}
               style={styles.detailText}
             >

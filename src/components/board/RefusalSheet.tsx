@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { constraints } from '@/apis/constraints';
-import { Button, type IconName, Sheet, TextField } from '@/components/core';
-import { spacing } from '@/constants';
+import { Button, Icon, type IconName, Row, RowGroup, Sheet, TextField } from '@/components/core';
+import { colors } from '@/constants';
 import { useOrderAction } from '@/hooks/useOrderActions';
 
 import type { OrderSheetProps } from './cardActions';
@@ -43,21 +43,27 @@ export function RefusalSheet({ order, visible, onClose }: OrderSheetProps): Reac
         />
       }
     >
-      <View style={styles.reasons}>
+      <RowGroup title={t('refusal.commonReasons')}>
         {COMMON_REASONS.map(({ key, icon }) => {
           const reason = t(`refusal.reasons.${key}`);
           return (
-            <Button
+            <Row
               key={key}
               label={reason}
               icon={icon}
-              variant="secondary"
-              loading={pendingReason === reason}
+              tone="neutral"
+              trailing={
+                pendingReason === reason ? (
+                  <ActivityIndicator color={colors.danger} />
+                ) : (
+                  <Icon name="send" color="danger" />
+                )
+              }
               onPress={() => refuseOrder(reason)}
             />
           );
         })}
-      </View>
+      </RowGroup>
       <TextField
         label={t('refusal.otherReason')}
         icon="edit"
@@ -73,5 +79,3 @@ export function RefusalSheet({ order, visible, onClose }: OrderSheetProps): Reac
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ reasons: { gap: spacing.sm } });

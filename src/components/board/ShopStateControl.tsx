@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Icon, Touchable } from '@/components/core';
+import { Icon, Touchable, useIsScreenNarrow } from '@/components/core';
 import { OrderTakingBadge } from '@/components/settings/OrderTakingBadge';
 import { OrderTakingSheet } from '@/components/settings/OrderTakingSheet';
 import { sizes, spacing } from '@/constants';
@@ -12,6 +12,7 @@ import { sizes, spacing } from '@/constants';
 export function ShopStateControl({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation(['board', 'settings']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isScreenNarrow = useIsScreenNarrow();
 
   return (
     <>
@@ -22,7 +23,7 @@ export function ShopStateControl({ shop }: { shop: Shop }): ReactElement {
         style={styles.control}
       >
         <OrderTakingBadge shop={shop} />
-        <Icon name="expand-more" color="muted" />
+        {!isScreenNarrow && <Icon name="expand-more" color="muted" />}
       </Touchable>
       <OrderTakingSheet shop={shop} visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>

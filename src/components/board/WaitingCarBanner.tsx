@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Card, Icon, Text } from '@/components/core';
+import { Card, Icon, Text, useIsScreenNarrow } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 
 import { WaitTimer } from './OrderTimers';
@@ -22,6 +22,7 @@ export function WaitingCarBanner({
   style,
 }: WaitingCarBannerProps): ReactElement | null {
   const { t } = useTranslation('board');
+  const isScreenNarrow = useIsScreenNarrow();
   const [order] = orders;
   if (!order) return null;
 
@@ -38,7 +39,7 @@ export function WaitingCarBanner({
         {title}
       </Text>
       <WaitTimer order={order} variant="bodyStrong" />
-      <Icon name="chevron-right" size={sizes.iconLarge} />
+      {!isScreenNarrow && <Icon name="chevron-right" size={sizes.iconLarge} />}
     </Card>
   );
 }

@@ -3,19 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isNoConnectionError } from '@/apis/errors';
 import {
   ErrorState,
   Header,
   IconButton,
   OfflineBanner,
   Screen,
-  SkeletonCards,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
 } from '@/components/core';
-import { spacing } from '@/constants';
+import { radii, sizes, spacing } from '@/constants';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { useShop } from '@/hooks/useShops';
 import { useStaffShopId } from '@/hooks/useStaffShopId';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -25,13 +26,23 @@ import { CatalogueToolsSheet } from './CatalogueToolsSheet';
 import { EmptyCatalogue } from './EmptyCatalogue';
 import { ALL_ITEMS, type ItemFilter } from './itemFilter';
 
+function CatalogueSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup style={[styles.inset, styles.skeleton]}>
+      <Skeleton height={sizes.input} radius={radii.input} />
+      <Skeleton width="75%" height={sizes.touchTarget} radius={radii.pill} />
+      <SkeletonRows count={8} />
+    </SkeletonGroup>
+  );
+}
+
 export function CatalogueScreen(): ReactElement {
   const { t } = useTranslation('catalogue');
   const { formatShortDate } = useFormatters();
   const shopId = useStaffShopId();
   const { data: shop } = useShop(shopId);
   const { data: catalogue, dataUpdatedAt, error, refetch } = useCatalogue(shopId);
-  const isOffline = !useIsOnline() || isNoConnectionError(error);
+  const isOffline = useIsOffline(error);
   const [areToolsVisible, setAreToolsVisible] = useState(false);
   const [filter, setFilter] = useState<ItemFilter>(ALL_ITEMS);
   const hasItems = catalogue?.categories.some(({ items }) => items.length > 0) ?? false;
@@ -45,7 +56,7 @@ export function CatalogueScreen(): ReactElement {
     if (!catalogue && error) {
       return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
     }
-    if (!catalogue) return <SkeletonCards count={6} style={styles.inset} />;
+    if (!catalogue) return <CatalogueSkeleton />;
     if (!hasItems) return <EmptyCatalogue />;
     return (
       <CatalogueList
@@ -96,4 +107,5 @@ export function CatalogueScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
+  skeleton: { flexShrink: 1, overflow: 'hidden' },
 });

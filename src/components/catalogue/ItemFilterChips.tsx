@@ -28,11 +28,13 @@ export function ItemFilterChips({
         selected={filter.type === 'all'}
         onPress={() => onChange(ALL_ITEMS)}
       />
-      <Chip
-        label={t('filters.unavailable', { count: unavailableIds.length })}
-        selected={filter.type === 'unavailable'}
-        onPress={() => onChange({ type: 'unavailable', itemIds: new Set(unavailableIds) })}
-      />
+      {(unavailableIds.length > 0 || filter.type === 'unavailable') && (
+        <Chip
+          label={t('filters.unavailable', { count: unavailableIds.length })}
+          selected={filter.type === 'unavailable'}
+          onPress={() => onChange({ type: 'unavailable', itemIds: new Set(unavailableIds) })}
+        />
+      )}
       {catalogue.categories.map(({ id, name }) => (
         <Chip
           key={id}

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  name: { flex: 1 },
+  name: { flex: 1, marginRight: spacing.sm },
 });

@@ -3,9 +3,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isNoConnectionError } from '@/apis/errors';
 import type { Order } from '@/apis/orders';
 import {
+  Card,
   DetailHeader,
   EmptyState,
   ErrorState,
@@ -18,6 +18,7 @@ import {
 } from '@/components/core';
 import { radii, spacing } from '@/constants';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { useOrderHistory } from '@/hooks/useSales';
 import { getErrorMessage } from '@/lib/errorMessages';
 
@@ -32,7 +33,10 @@ function RowSkeletons({ count }: { count: number }): ReactElement {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={ROW_HEIGHT} radius={radii.banner} />
+        <Card key={index} style={styles.skeletonRow}>
+          <Skeleton width="35%" />
+          <Skeleton width="60%" height={spacing.md} />
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -66,6 +70,7 @@ export function OrderHistoryScreen(): ReactElement {
   const query = useDebouncedValue(searchText.trim());
   const history = useOrderHistory(query);
   const { data: orders, error } = history;
+  const isOffline = useIsOffline(error);
   const [detail, setDetail] = useState<{ order: Order; isOpen: boolean } | null>(null);
   const openDetail = useCallback((order: Order) => setDetail({ order, isOpen: true }), []);
 
@@ -82,7 +87,7 @@ export function OrderHistoryScreen(): ReactElement {
           maxLength={MAX_QUERY_LENGTH}
           onChangeText={setSearchText}
         />
-        {orders && isNoConnectionError(error) && (
+        {orders && isOffline && (
           <OfflineBanner updatedAt={history.dataUpdatedAt} onRetry={() => history.refetch()} />
         )}
         {!orders && !error && <RowSkeletons count={6} />}
@@ -116,4 +121,5 @@ export function OrderHistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  skeletonRow: { height: ROW_HEIGHT, borderRadius: radii.banner },
 });

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isNoConnectionError } from '@/apis/errors';
 import type { SalesParams, SalesPeriod } from '@/apis/sales';
 import {
   Button,
@@ -11,33 +10,23 @@ import {
   OfflineBanner,
   Screen,
   SegmentedControl,
-  Skeleton,
-  SkeletonGroup,
 } from '@/components/core';
-import { opacities, radii, spacing } from '@/constants';
+import { opacities, spacing } from '@/constants';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { useSales } from '@/hooks/useSales';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 import { PeriodNavigator } from './PeriodNavigator';
 import { openOrderHistory, SalesReport } from './SalesReport';
+import { SalesSkeleton } from './SalesSkeleton';
 
 const PERIODS: SalesPeriod[] = ['day', 'week', 'month'];
-const SKELETON_HEIGHTS = { takings: 216, statistics: 112, chart: 200 };
-
-function SalesSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      {Object.entries(SKELETON_HEIGHTS).map(([part, height]) => (
-        <Skeleton key={part} height={height} radius={radii.card} />
-      ))}
-    </SkeletonGroup>
-  );
-}
 
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation('sales');
   const [params, setParams] = useState<SalesParams>({ period: 'day', periodsAgo: 0 });
   const { data: sales, error, dataUpdatedAt, isPlaceholderData, refetch } = useSales(params);
+  const isOffline = useIsOffline(error);
 
   const historyButton = (
     <Button
@@ -61,9 +50,7 @@ export function SalesScreen(): ReactElement {
         onChange={(period) => setParams({ period, periodsAgo: 0 })}
       />
       <PeriodNavigator params={params} sales={sales} onChange={setParams} />
-      {sales && isNoConnectionError(error) && (
-        <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />
-      )}
+      {sales && isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />}
       {sales && (
         <View
           aria-busy={isPlaceholderData}

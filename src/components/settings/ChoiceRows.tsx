@@ -16,6 +16,8 @@ interface ChoiceRowProps {
   help: string;
   options: (number | null)[];
   formatOption: (option: number | null) => string;
+  /** A shorter form of `formatOption`, for the chips. */
+  formatChip?: (option: number | null) => string;
 }
 
 /** A setting with a few usual values. A tap on one saves it. */
@@ -27,6 +29,7 @@ function ChoiceRow({
   help,
   options,
   formatOption,
+  formatChip = formatOption,
 }: ChoiceRowProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { mutate, isPending } = useUpdateShop(shop.id);
@@ -46,7 +49,7 @@ function ChoiceRow({
           {options.map((option) => (
             <Chip
               key={String(option)}
-              label={formatOption(option)}
+              label={formatChip(option)}
               selected={option === shop[field]}
               disabled={isPending}
               onPress={() => mutate({ [field]: option }, { onSuccess: closeSheet })}
@@ -84,6 +87,7 @@ export function OrderCapRow({ shop }: { shop: Shop }): ReactElement {
       help={t('orderCap.help')}
       options={ORDER_CAPS}
       formatOption={(count) => (count ? t('orderCap.value', { count }) : t('orderCap.none'))}
+      formatChip={(count) => (count ? String(count) : t('orderCap.none'))}
     />
   );
 }

@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNoConnectionError } from '@/apis/errors';
 import type { Shop } from '@/apis/shops';
 import {
+  Card,
   ErrorState,
   Header,
   OfflineBanner,
   Row,
   RowGroup,
   Screen,
-  SkeletonCards,
+  SkeletonGroup,
+  SkeletonRows,
 } from '@/components/core';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { useShop } from '@/hooks/useShops';
 import { useStaffShopId } from '@/hooks/useStaffShopId';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -75,10 +76,23 @@ function ShopSettings({ shop }: { shop: Shop }): ReactElement {
   );
 }
 
+function SettingsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <SkeletonRows count={2} />
+      </Card>
+      <Card>
+        <SkeletonRows count={4} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { data: shop, dataUpdatedAt, error, refetch } = useShop(useStaffShopId());
-  const isOffline = !useIsOnline() || isNoConnectionError(error);
+  const isOffline = useIsOffline(error);
   const badge = shop && <OrderTakingBadge shop={shop} />;
 
   return (
@@ -89,7 +103,7 @@ export function SettingsScreen(): ReactElement {
       {shop && isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} />}
       {shop && <ShopSettings shop={shop} />}
       {!shop && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
-      {!shop && !error && <SkeletonCards />}
+      {!shop && !error && <SettingsSkeleton />}
       <RowGroup title={t('groups.account')}>
         <Row
           icon="person"

@@ -50,6 +50,7 @@ export const board = {
   refusal: {
     title: 'Refuse order {{number}}',
     subtitle: 'The customer sees the reason and pays nothing.',
+    commonReasons: 'Refuse in one tap',
     reasons: {
       outOfStock: 'Out of stock',
       tooBusy: 'Too busy right now',
@@ -75,6 +76,7 @@ export const board = {
   },
   payment: {
     toCollect: { card: 'To collect, by card', cash: 'To collect, in cash', any: 'To collect' },
+    card: 'Card',
     takeTerminal: 'Take the terminal',
     cashOrCard: 'Cash or card',
     bringChange: 'Bring change',

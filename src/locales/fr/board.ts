@@ -11,10 +11,13 @@ export const board: typeof english = {
   empty: {
     submitted: {
       title: 'Pas de nouvelle commande',
-      message: 'Cet appareil sonne dès qu’il en arrive une.',
+      message: 'Cet appareil sonnera à la prochaine.',
     },
     accepted: { title: 'Rien à préparer', message: 'Les commandes acceptées arrivent ici.' },
-    ready: { title: 'Rien à retirer', message: 'Les commandes prêtes attendent ici leur client.' },
+    ready: {
+      title: 'Aucune commande prête',
+      message: 'Une fois préparées, elles attendent ici leur client.',
+    },
     arrived: {
       title: 'Personne devant',
       message: 'La plaque s’affiche ici dès qu’un client est garé.',
@@ -32,7 +35,7 @@ export const board: typeof english = {
     late: '{{minutes}} min de retard',
     ageRestricted: '18+',
     packedLine: '{{qty}} × {{name}}',
-    acceptancePending: 'Paiement par carte en cours de confirmation. La commande avancera seule.',
+    acceptancePending: 'Paiement par carte en cours de confirmation. Vous n’avez rien à faire.',
     captureDeclined: 'La banque du client a refusé le paiement. Réessayez ou refusez la commande.',
     accept: 'Accepter',
     refuse: 'Refuser',
@@ -48,7 +51,7 @@ export const board: typeof english = {
     minutes: '{{minutes}} min',
     pickupTime: 'Le client a demandé {{time}} : on ne lui annonce jamais plus tôt.',
     quantities: 'Il manque quelque chose ?',
-    missingAllowed: 'Le client est prévenu de ce qui manque et ne paie que le reste.',
+    missingAllowed: 'Le client est prévenu et ne paie que ce qu’il reçoit.',
     missingNotAllowed:
       'Ce client veut sa commande complète ou rien. S’il manque un article, appelez-le ou refusez.',
     orderedQty: 'Demandé : {{qty}}',
@@ -58,11 +61,12 @@ export const board: typeof english = {
   refusal: {
     title: 'Refuser la commande {{number}}',
     subtitle: 'Le client voit le motif et ne paie rien.',
+    commonReasons: 'Refuser d’un geste',
     reasons: {
       outOfStock: 'Rupture de stock',
-      tooBusy: 'Trop de monde en ce moment',
+      tooBusy: 'Nous sommes débordés',
       closingSoon: 'Nous fermons bientôt',
-      specialRequest: 'Demande impossible à satisfaire',
+      specialRequest: 'Demande irréalisable',
     },
     otherReason: 'Autre motif',
     reasonRequired: 'Choisissez un motif ou écrivez-en un.',
@@ -87,11 +91,12 @@ export const board: typeof english = {
       cash: 'À encaisser en espèces',
       any: 'À encaisser',
     },
+    card: 'Par carte',
     takeTerminal: 'Prenez le TPE',
     cashOrCard: 'Espèces ou carte',
     bringChange: 'Prévoyez la monnaie',
     bringChangeAmount: '{{amount}} à rendre',
-    exactAmount: 'A l’appoint',
+    exactAmount: 'Le client a l’appoint',
     tendered: 'Paie avec {{amount}}',
   },
   handover: {
@@ -104,13 +109,13 @@ export const board: typeof english = {
     live: 'En direct',
     connecting: 'Connexion',
     disconnected: 'Déconnecté',
-    offlineTitle: 'Hors ligne : vous ne recevez plus les commandes',
-    delayedTitle: 'Le direct est interrompu',
+    offlineTitle: 'Hors ligne : aucune commande ne vous parvient',
+    delayedTitle: 'Connexion instable',
     delayedMessage: 'Les commandes peuvent s’afficher avec 15 secondes de retard.',
   },
   shopStateHint: 'Mettre en pause ou reprendre les commandes',
   notices: {
-    selfPaused: 'Boutique mise en pause',
+    selfPaused: 'Commandes mises en pause',
     selfPausedMessage: 'Trois commandes de suite ont expiré sans réponse.',
     paused: 'En pause jusqu’à {{time}}',
     notAccepting: 'Vous ne prenez pas de commandes',
@@ -121,6 +126,6 @@ export const board: typeof english = {
     accepted: 'La commande {{number}} est en préparation',
     ready: 'La commande {{number}} est prête',
     arrived: '{{name}} est devant, plaque {{plate}}',
-    removed: 'La commande {{number}} a quitté le tableau',
+    removed: 'La commande {{number}} n’est plus en cours',
   },
 };

@@ -22,7 +22,7 @@ export const catalogue: typeof english = {
   empty: {
     title: 'Pas encore d’article',
     message: 'Ajoutez ce que vous vendez, aux mêmes prix qu’en boutique.',
-    action: 'Ajouter mon premier article',
+    action: 'Ajouter un premier article',
   },
   noMatch: {
     search: 'Aucun article pour «\u00A0{{query}}\u00A0»',
@@ -45,7 +45,7 @@ export const catalogue: typeof english = {
   actions: {
     open: 'Plus d’actions\u00A0: {{name}}',
     soldOutToday: 'Épuisé aujourd’hui',
-    soldOutTodayHint: 'Remis en vente automatiquement demain',
+    soldOutTodayHint: 'De nouveau en vente demain',
     unavailable: 'Laisser indisponible',
     unavailableHint: 'Jusqu’à ce que vous le réactiviez',
     edit: 'Modifier l’article',
@@ -75,7 +75,7 @@ export const catalogue: typeof english = {
     saved: 'Article enregistré',
     addPhoto: 'Ajouter une photo',
     changePhoto: 'Changer la photo',
-    illustrationHint: 'En attendant, vos clients voient cette image.',
+    illustrationHint: 'Sinon, vos clients voient ce dessin.',
     photoHint: 'Vos clients la voient à côté du nom.',
     photoRefused: 'Article enregistré sans sa nouvelle photo',
     priceHint: 'Le même qu’en boutique, TTC.',

@@ -9,13 +9,13 @@ export const catalogueImport: typeof english = {
     exportHint: 'Depuis votre caisse ou un tableur. Un nom et un prix TTC suffisent.',
     check: 'Vérifiez l’aperçu',
     checkHint: 'Rien ne change avant votre validation.',
-    repeat: 'Recommencez à chaque tarif',
+    repeat: 'Réimportez quand vos prix changent',
     repeatHint: 'Les articles sont mis à jour, sans doublon ni suppression.',
     choose: 'Choisir un fichier',
-    limits: 'CSV ou Excel (.xlsx), jusqu’à 10 Mo et 20\u00A0000 lignes',
+    limits: 'CSV ou .xlsx, jusqu’à 10\u00A0Mo et 20\u00A0000 lignes',
     failed: 'Ce fichier n’a pas pu être lu',
     malformedRow:
-      'Un guillemet est mal placé à la ligne {{rowNumber}}. Corrigez-le, ou enregistrez le fichier en .xlsx.',
+      'Un guillemet est mal placé à la ligne {{rowNumber}}. Corrigez-le, ou enregistrez le fichier au format Excel.',
   },
   mapping: {
     title: 'Vérifiez les colonnes',

@@ -17,7 +17,7 @@ export const orders: typeof english = {
     accepted: 'En préparation',
     ready: 'Prête',
     arrived: 'Devant',
-    handed_over: 'Remise',
+    handed_over: 'Retirée',
     refused: 'Refusée',
     cancelled: 'Annulée',
     expired: 'Expirée',

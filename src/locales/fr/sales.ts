@@ -12,7 +12,7 @@ export const sales: typeof english = {
   orderCount_one: '{{count}} commande',
   orderCount_other: '{{count}} commandes',
   statistics: {
-    orders: 'Ventes',
+    orders: 'Commandes',
     averageOrder: 'Panier moyen',
     medianWait: 'Attente médiane',
   },
@@ -41,7 +41,7 @@ export const sales: typeof english = {
     search: 'Numéro, prénom ou plaque',
     deletedAccount: 'Compte supprimé',
     emptyTitle: 'Pas encore de commande',
-    emptyMessage: 'Toutes les commandes de votre boutique sont conservées ici.',
+    emptyMessage: 'Toutes les commandes de votre commerce sont conservées ici.',
     emptyAction: 'Voir les commandes',
     noMatchTitle: 'Aucune commande trouvée',
     noMatchMessage: 'Rien ne correspond à « {{query}} ».',

@@ -10,6 +10,7 @@ import {
   DetailHeader,
   EmptyState,
   Footer,
+  IconButton,
   ImageTile,
   List,
   Row,
@@ -61,9 +62,7 @@ function CategoryList({ categories }: { categories: Category[] }): ReactElement 
   }
 
   const reorderButton = categories.length > 1 && (
-    <Button
-      variant="secondary"
-      size="small"
+    <IconButton
       icon="swap-vert"
       label={t('reorder.open')}
       onPress={() => router.push('/category-order')}

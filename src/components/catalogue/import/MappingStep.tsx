@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColumnMapping, ImportColumn, ImportField } from '@/apis/catalogueFiles';
 import {
@@ -14,6 +15,7 @@ import {
   Screen,
   Sheet,
 } from '@/components/core';
+import { spacing } from '@/constants';
 import type { ImportSource } from '@/hooks/useCatalogueFiles';
 
 const FIELD_ICONS: Record<ImportField, IconName> = {
@@ -97,7 +99,9 @@ export function MappingStep({
         <OptionCard
           key={column.index}
           title={getColumnTitle(column)}
-          description={isRefused ? t('mapping.excludesTax') : column.samples.join(' · ')}
+          description={
+            isRefused ? t('mapping.excludesTax') : [...new Set(column.samples)].join(' · ')
+          }
           selected={column.index === mapping[field]}
           disabled={isRefused}
           onPress={() => chooseColumn(column.index)}
@@ -150,15 +154,19 @@ export function MappingStep({
         title={editedField ? t(`catalogue:fields.${editedField}`) : ''}
         subtitle={t('mapping.question')}
       >
-        {editedField && OPTIONAL_FIELDS.includes(editedField) && (
-          <OptionCard
-            title={t('mapping.unused')}
-            selected={mapping[editedField] === undefined}
-            onPress={() => chooseColumn()}
-          />
-        )}
-        {editedField && renderColumnOptions(editedField)}
+        <View role="radiogroup" aria-label={t('mapping.question')} style={styles.options}>
+          {editedField && OPTIONAL_FIELDS.includes(editedField) && (
+            <OptionCard
+              title={t('mapping.unused')}
+              selected={mapping[editedField] === undefined}
+              onPress={() => chooseColumn()}
+            />
+          )}
+          {editedField && renderColumnOptions(editedField)}
+        </View>
       </Sheet>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });

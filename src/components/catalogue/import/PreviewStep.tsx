@@ -61,6 +61,8 @@ export function PreviewStep({
       <OutcomeTabs report={report} value={outcome} onChange={setOutcome} />
       <List<ReportEntry>
         key={outcome}
+        // No row takes focus, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
         gap={0}
         data={report[outcome]}
         keyExtractor={({ rowNumber }) => String(rowNumber)}

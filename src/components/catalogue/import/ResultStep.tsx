@@ -37,12 +37,12 @@ export function ResultStep({ report }: { report: ImportReport }): ReactElement {
         <StatTile
           label={t('outcomes.new')}
           value={formatNumber(report.new.length)}
-          color="success"
+          color={report.new.length > 0 ? 'success' : 'muted'}
         />
         <StatTile
           label={t('outcomes.changed')}
           value={formatNumber(report.changed.length)}
-          color="gold"
+          color={report.changed.length > 0 ? 'gold' : 'muted'}
         />
         <StatTile
           label={t('outcomes.rejected')}
