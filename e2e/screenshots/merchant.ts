@@ -27,8 +27,9 @@ export function updateShop(merchant: Account, body: object): Promise<unknown> {
 /** Returns the staff account of a shop that has no hours and no items yet. */
 export async function createEmptyShop(): Promise<Account> {
   const { merchant } = await createShop(LONGEST_SHOP_NAME);
-  const [category] = (await getCatalogue(merchant)).categories;
-  await callApi(`DELETE /categories/${category.id}?deleteItems=true`, { account: merchant });
+  for (const { id } of (await getCatalogue(merchant)).categories) {
+    await callApi(`DELETE /categories/${id}?deleteItems=true`, { account: merchant });
+  }
   await updateShop(merchant, { hours: [] });
   return merchant;
 }
