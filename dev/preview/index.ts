@@ -7,6 +7,7 @@ import { showToast } from '@/lib/toast';
 
 import { observeDialogs } from './dialogNames';
 import { filePicker, fileSharing } from './files';
+import { observeFontScale } from './fontScale';
 import { notifications } from './notifications';
 import { PreviewMapView } from './PreviewMapView';
 
@@ -17,6 +18,7 @@ async function reportPhoneAction(message: string): Promise<void> {
 /** Stand-ins for the adapters that have no browser version. */
 export function createPreviewAdapters(apiUrl: string): Adapters {
   observeDialogs();
+  observeFontScale();
   return {
     apiUrl,
     tokenStorage: AsyncStorage,

@@ -18,10 +18,11 @@ const TITLE_FONT_SIZES = [28, 32, 38, 52];
 
 /**
  * Browsers have no system text size, so this enlarges text as far as a phone would. Icons, drawings
- * and initials keep their size; titles and the labels of the tab bar grow less. Layouts that read
- * `fontScale`, and text that shrinks to fit, do not react to it.
+ * and initials keep their size; titles and the labels of the tab bar grow less. The preview
+ * reports the root font size as `fontScale`. Only `adjustsFontSizeToFit` is not reproduced.
  */
 const LARGE_TEXT_STYLE = `
+  html { font-size: ${MAX_FONT_SCALE * 100}%; }
   [dir='auto'] { zoom: ${MAX_FONT_SCALE}; }
   ${TITLE_FONT_SIZES.map((size) => `[dir='auto'][style*='font-size: ${size}px'] { zoom: ${getMaxFontScale(size)}; }`).join('\n')}
   [role='tab'] > [style*='material'] + [dir='auto'] { zoom: 1.2; }
@@ -44,6 +45,10 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+async function dispatchResize(page: Page): Promise<void> {
+  await page.evaluate(() => visualViewport?.dispatchEvent(new Event('resize')));
 }
 
 export const test = endToEndTest.extend<ScreenshotFixtures>({
@@ -82,8 +87,10 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
         await page.setViewportSize(viewport ?? NARROW_VIEWPORT);
       } else {
         const style = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+        await dispatchResize(page);
         await savePicture(page, 'en-large-text', name);
         await style.evaluate((element) => element.parentNode?.removeChild(element));
+        await dispatchResize(page);
       }
 
       // Last, because it is slow and a toast or a loading state would end before its pictures.
