@@ -47,8 +47,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
   text: { gap: spacing.sm },
-  action: { paddingHorizontal: spacing.xl },
+  action: { maxWidth: '100%', marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

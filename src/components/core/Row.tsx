@@ -9,6 +9,7 @@ import { Section, type SectionProps } from './Section';
 import { type SwitchProps, SwitchTrack } from './Switch';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './breakpoints';
 
 /** A labelled card that puts a divider between its children. */
 export function RowGroup({ children, ...sectionProps }: SectionProps): ReactElement {
@@ -44,21 +45,22 @@ function RowContent({
   leading,
   value,
 }: RowContentProps & { value?: string }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       {leading}
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
         <View style={styles.labelAndValue}>
           <Text
             variant="bodyStrong"
             color={tone === 'danger' ? 'danger' : 'primary'}
-            style={styles.shrinking}
+            style={styles.wrappingText}
           >
             {label}
           </Text>
           {value ? (
-            <Text variant="caption" color="secondary" style={styles.shrinking}>
+            <Text variant="caption" color="secondary" style={styles.wrappingText}>
               {value}
             </Text>
           ) : null}
@@ -152,5 +154,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrinking: { flexShrink: 1 },
+  wrappingText: { maxWidth: '100%' },
 });

@@ -70,7 +70,11 @@ export function SegmentedControl<Value extends string>({
               onLayout={({ nativeEvent: { layout } }) =>
                 setLayouts((previous) => ({ ...previous, [option.value]: layout }))
               }
-              style={[styles.segment, isCompact && styles.compactSegment]}
+              style={[
+                styles.segment,
+                options.length > 2 && styles.narrowSegment,
+                isCompact && styles.compactSegment,
+              ]}
             >
               <Text
                 variant={isCompact ? 'smallStrong' : 'label'}
@@ -121,6 +125,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },
+  narrowSegment: { paddingHorizontal: spacing.sm },
   compactSegment: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
   count: {
     minWidth: sizes.countBadge,

@@ -1,16 +1,18 @@
-import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { colors, durations, opacities, radii, sizes, spacing } from '@/constants';
 
+import { useIsTextLarge } from './breakpoints';
 import { IconButton } from './IconButton';
 import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
 const CLOSE_ANIMATION = { duration: durations.fast };
+const MAX_TITLE_LINE_COUNT = 4;
 
 /** iOS cannot present a modal while another is being dismissed, so a sheet waits for this time. */
 let earliestOpenTime = 0;
@@ -35,22 +37,28 @@ interface SheetProps {
 const SheetContent = memo(
   function SheetContent({ onClose, title, subtitle, children, footer }: SheetProps): ReactElement {
     const { t } = useTranslation('core');
+    // With large text the subtitle scrolls, or the header would leave no room for the content.
+    const isTextLarge = useIsTextLarge();
+    const subtitleText = subtitle ? (
+      <Text variant="caption" color="muted">
+        {subtitle}
+      </Text>
+    ) : null;
     return (
       <>
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" numberOfLines={MAX_TITLE_LINE_COUNT}>
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="caption" color="muted">
-                {subtitle}
-              </Text>
-            ) : null}
+            {!isTextLarge && subtitleText}
           </View>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </View>
-        <SheetBody>{children}</SheetBody>
+        <SheetBody>
+          {isTextLarge && subtitleText}
+          {children}
+        </SheetBody>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </>
     );
@@ -65,6 +73,9 @@ export function Sheet(props: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   // ActionSheet's swipe handler keeps the callbacks of its first render.
   const onCloseRef = useRef(onClose);
+  // ActionSheet 10 computes its position only when its own height changes, so a rotation would
+  // leave it off the screen. One point of margin, toggled when the window resizes, is that change.
+  const [extraMargin, setExtraMargin] = useState(0);
 
   useEffect(() => {
     onCloseRef.current = onClose;
@@ -105,8 +116,13 @@ export function Sheet(props: SheetProps): ReactElement {
       defaultOverlayOpacity={opacities.backdrop}
       backdropProps={{ accessible: false, focusable: false }}
       containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
-      ExtraOverlayComponent={<ToastHost isInSheet />}
+      indicatorStyle={{ ...styles.indicator, marginTop: spacing.sm + extraMargin }}
+      ExtraOverlayComponent={
+        <>
+          <View style={styles.overlay} onLayout={() => setExtraMargin((margin) => 1 - margin)} />
+          <ToastHost isInSheet />
+        </>
+      }
     >
       <SheetContent {...props} />
     </ActionSheet>
@@ -123,18 +139,18 @@ const styles = StyleSheet.create({
   indicator: {
     width: sizes.iconTile,
     height: spacing.xs,
-    marginTop: spacing.sm,
     backgroundColor: colors.borderStrong,
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,

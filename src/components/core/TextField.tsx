@@ -45,6 +45,7 @@ export function TextField({
   const { t } = useTranslation('core');
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const validIconColor = isFocused ? 'gold' : 'muted';
 
   return (
     <View style={[styles.field, style]}>
@@ -63,7 +64,7 @@ export function TextField({
       >
         {icon && (
           <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
-            <Icon name={icon} color={isFocused ? 'gold' : 'muted'} />
+            <Icon name={icon} color={error ? 'danger' : validIconColor} />
           </View>
         )}
         <TextInput
