@@ -13,6 +13,9 @@ import { writeContactSheets } from './contactSheets';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+/** The status bar and the home indicator of a phone. */
+const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
+const HIDE_REFRESH_INDICATOR_STYLE = '.__expo_fast_refresh { display: none !important; }';
 const SETTLE_TIME_MS = 400;
 const TITLE_FONT_SIZES = [28, 32, 38, 52];
 
@@ -23,7 +26,7 @@ const TITLE_FONT_SIZES = [28, 32, 38, 52];
  */
 const LARGE_TEXT_STYLE = `
   html { font-size: ${MAX_FONT_SCALE * 100}%; }
-  [dir='auto'] { zoom: ${MAX_FONT_SCALE}; }
+  [dir='auto'], select { zoom: ${MAX_FONT_SCALE}; }
   ${TITLE_FONT_SIZES.map((size) => `[dir='auto'][style*='font-size: ${size}px'] { zoom: ${getMaxFontScale(size)}; }`).join('\n')}
   [role='tab'] > [style*='material'] + [dir='auto'] { zoom: 1.2; }
   [dir='auto']:is([style*='material'], [role='img'] *, [aria-hidden] > *) { zoom: 1; }`;
@@ -54,7 +57,12 @@ async function dispatchResize(page: Page): Promise<void> {
 export const test = endToEndTest.extend<ScreenshotFixtures>({
   openApp: async ({ openApp }, provideFixture, { project }) => {
     const locale = project.name === 'fr' ? 'fr-FR' : 'en-GB';
-    await provideFixture((options) => openApp({ locale, ...options }));
+    await provideFixture(async (options) => {
+      const page = await openApp({ locale, ...options });
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      return page;
+    });
   },
 
   t: async ({ browserName: _browserName }, provideFixture, { project }) => {
@@ -73,7 +81,7 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
     async function savePicture(page: Page, variant: string, name: string): Promise<void> {
       const picturePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
       await page.waitForTimeout(SETTLE_TIME_MS);
-      await page.screenshot({ path: picturePath });
+      await page.screenshot({ style: HIDE_REFRESH_INDICATOR_STYLE, path: picturePath });
       pathsByVariant.set(variant, [...(pathsByVariant.get(variant) ?? []), picturePath]);
     }
 
