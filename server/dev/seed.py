@@ -88,7 +88,7 @@ async def _add_accounts(
             role=account.role,
             first_name=first_name,
             last_name=last_name,
-            phone="+33639980123",
+            phone="+33199000123",
             email=account.email,
             password_hash=await hash_password(account.password, settings.password_hash_rounds),
             language=Language.ENGLISH,
