@@ -12,7 +12,6 @@ from pydantic import ValidationError
 from auvolant.accounts.operators import OperatorDetails, create_operator
 from auvolant.config import DatabaseSettings, ProductionSettings, load_settings
 from auvolant.geocoding.commands import import_address_files
-from auvolant.migrations.runner import upgrade_database
 from auvolant.model_registry import register_all_models
 from auvolant.system.logs import configure_json_logs
 from auvolant.users.models import Language
@@ -28,6 +27,9 @@ app.command("import-addresses")(import_address_files)
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
+    # Imported here, since every worker imports this module and Alembic takes 6 MB.
+    from auvolant.migrations.runner import upgrade_database
+
     upgrade_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database is up to date.")
 
@@ -80,6 +82,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
             host=host,
             port=port,
             workers=workers,
+            ws="none",
             access_log=False,
             log_config=None,
             timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,

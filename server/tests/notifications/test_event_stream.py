@@ -95,3 +95,14 @@ async def open_raw_stream(server, token):
     writer.write(request.encode())
     await reader.readuntil(b'"connected"')
     return writer
+
+
+async def test_idle_stream_receives_ping(live_server, create_client, customer):
+    client = await create_client(customer, server=live_server)
+
+    async with client.stream("GET", "/events") as response:
+        first_comment = await anext(
+            line async for line in response.aiter_lines() if line.startswith(":")
+        )
+
+    assert first_comment == ": ping"

@@ -21,20 +21,15 @@ logger = structlog.get_logger()
 
 
 class Subscription:
-    """The events of one stream. Iteration ends at `close`, and the app then reconnects."""
+    """The events of one stream. After `close`, the stream ends and the app reconnects."""
 
     def __init__(self) -> None:
         self._queue: asyncio.Queue[LiveEvent | None] = asyncio.Queue()
         self._is_closed = False
 
-    def __aiter__(self) -> "Subscription":
-        return self
-
-    async def __anext__(self) -> LiveEvent:
-        event = await self._queue.get()
-        if event is None:
-            raise StopAsyncIteration
-        return event
+    async def get_event(self) -> LiveEvent | None:
+        """Wait for the next event. None means that the subscription is closed."""
+        return await self._queue.get()
 
     def add_event(self, event: LiveEvent) -> None:
         if event.type == EventType.SESSION_REVOKED or self._queue.qsize() >= MAX_QUEUED_EVENTS:

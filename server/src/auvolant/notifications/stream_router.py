@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
@@ -10,6 +11,7 @@ from auvolant.events.broker import Subscription
 from auvolant.events.messages import EventType, LiveEvent
 from auvolant.notifications.streams import open_subscription
 
+PING_INTERVAL_SECONDS = 15
 SEND_TIMEOUT_SECONDS = 30
 
 router = APIRouter(tags=["notifications"])
@@ -21,6 +23,19 @@ async def _subscribe_caller(caller: AnyCaller, context: Context) -> AsyncIterato
         yield subscription
 
 
+async def _iterate_messages(subscription: Subscription) -> AsyncIterator[dict[str, str]]:
+    while True:
+        try:
+            async with asyncio.timeout(PING_INTERVAL_SECONDS):
+                event = await subscription.get_event()
+        except TimeoutError:
+            yield {"comment": "ping"}
+            continue
+        if event is None:
+            return
+        yield {"data": event.model_dump_json()}
+
+
 @router.get(
     "/events",
     response_class=EventSourceResponse,
@@ -29,5 +44,7 @@ async def _subscribe_caller(caller: AnyCaller, context: Context) -> AsyncIterato
 async def stream_events(
     subscription: Annotated[Subscription, Depends(_subscribe_caller)],
 ) -> EventSourceResponse:
-    messages = ({"data": event.model_dump_json()} async for event in subscription)
-    return EventSourceResponse(messages, send_timeout=SEND_TIMEOUT_SECONDS)
+    # The library's own ping would add a task, and about 8 KB, to each stream.
+    return EventSourceResponse(
+        _iterate_messages(subscription), ping=0, send_timeout=SEND_TIMEOUT_SECONDS
+    )
