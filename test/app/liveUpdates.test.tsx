@@ -18,6 +18,7 @@ import {
 } from '@test/support/fakeEventStream';
 import { mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
+import { advanceTime } from '@test/support/timers';
 
 import { renderLayouts } from './renderLayouts';
 
@@ -33,10 +34,6 @@ function LiveOrder() {
 
 function mockOrderStatus(status: 'submitted' | 'ready') {
   return mockApi('GET /orders/order-1', buildOrder({ id: 'order-1', status }));
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function renderLiveOrder() {

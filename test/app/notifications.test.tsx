@@ -12,6 +12,7 @@ import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { acceptStream, failStream, sendStreamEvent } from '@test/support/fakeEventStream';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
+import { advanceTime } from '@test/support/timers';
 
 const ACKNOWLEDGE_ROUTE = 'POST /notifications/notification-1/acknowledge';
 
@@ -84,7 +85,7 @@ describe('a pending notification', () => {
     mockApi(ACKNOWLEDGE_ROUTE);
     await failStream();
 
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await advanceTime(15_000);
 
     expect(notifications.showNotification).toHaveBeenCalledTimes(1);
   });

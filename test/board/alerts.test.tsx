@@ -6,8 +6,9 @@ import type { SoundName } from '@/adapters/types';
 import { buildOrder, getTimeFromNow } from '@test/factories/order';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
+import { advanceTime } from '@test/support/timers';
 
-import { advanceTime, listCardLabels, mockBoard, pollBoard, renderBoard } from './renderBoard';
+import { listCardLabels, mockBoard, pollBoard, renderBoard } from './renderBoard';
 
 function countSounds({ sounds }: ReturnType<typeof createFakeAdapters>, name: SoundName) {
   return sounds.playSound.mock.calls.filter(([playedName]) => playedName === name).length;

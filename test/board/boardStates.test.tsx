@@ -8,16 +8,11 @@ import { buildShop } from '@test/factories/shop';
 import { waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
+import { advanceTime } from '@test/support/timers';
 
-import {
-  advanceTime,
-  listCardLabels,
-  mockBoard,
-  mockShop,
-  pollBoard,
-  renderBoard,
-} from './renderBoard';
+import { listCardLabels, mockBoard, pollBoard, renderBoard } from './renderBoard';
 
 const ORDER_IN_EACH_STATUS = [
   buildOrder({ id: 'order-1', number: 'AAAAAA', status: 'submitted' }),

@@ -6,9 +6,10 @@ import { buildSales } from '@test/factories/sales';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { pressButton } from '@test/support/forms';
 import { mockApi } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
 
-import { mockBoard, mockShop, setWindowSize } from './renderBoard';
+import { mockBoard, setWindowSize } from './renderBoard';
 
 async function renderSalesTab(orders: Order[]) {
   const adapters = createFakeAdapters();

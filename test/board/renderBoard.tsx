@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import type { Order } from '@/apis/orders';
@@ -6,11 +6,11 @@ import type { Shop } from '@/apis/shops';
 import { BoardAlerts } from '@/components/board/BoardAlerts';
 import { BoardScreen } from '@/components/board/BoardScreen';
 import { POLL_INTERVAL_MS } from '@/hooks/useOrders';
-import { buildCatalogue } from '@test/factories/catalogue';
-import { buildShop } from '@test/factories/shop';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { mockApi } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
+import { advanceTime } from '@test/support/timers';
 
 // Countdowns and lists update on timers, which would otherwise fire between a test's steps.
 beforeEach(() => {
@@ -27,11 +27,6 @@ export function mockOrderChange(route: Parameters<typeof mockApi>[0], order: Ord
     mockBoard(order.isActive ? [order] : []);
     return order;
   });
-}
-
-export function mockShop(overrides: Partial<Shop> = {}) {
-  mockApi('GET /shops/shop-1', buildShop(overrides));
-  mockApi('GET /shops/shop-1/catalogue', buildCatalogue());
 }
 
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -77,10 +72,6 @@ export function getCard(number = 'K7M2P9') {
 
 export function listCardLabels() {
   return screen.queryAllByLabelText(/^Order \w+,/).map((card) => card.props['aria-label']);
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** The next poll brings `orders`. */

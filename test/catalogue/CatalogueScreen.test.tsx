@@ -3,13 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
 import { buildCatalogue, buildItem } from '@test/factories/catalogue';
+import { pressControl } from '@test/support/controls';
 import { createFakeAdapters } from '@test/support/fakeAdapters';
 import { fillFields, pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
-import { CATALOGUE, LOAF, mockCatalogue, pressControl } from './support';
+import { CATALOGUE, LOAF, mockCatalogue } from './support';
 
 const LOAF_SWITCH = 'Available: Pain de campagne';
 
@@ -60,7 +61,7 @@ test.each(['eclair', '325039'])('finds "Éclair" by searching for %p', async (qu
 test.each(['Gâteaux', 'Unavailable (1)'])('shows only the items of the %p filter', async (name) => {
   await renderCatalogue();
 
-  await pressControl('radio', name);
+  await pressControl(name, 'radio');
   await layOutLists();
 
   expect(listItemNames()).toEqual(['Éclair']);
@@ -68,7 +69,7 @@ test.each(['Gâteaux', 'Unavailable (1)'])('shows only the items of the %p filte
 
 test('starts a new item in the category that is shown', async () => {
   await renderCatalogue();
-  await pressControl('radio', 'Gâteaux');
+  await pressControl('Gâteaux', 'radio');
   await layOutLists();
 
   await pressButton('Add an item');
@@ -90,7 +91,7 @@ test('switches an item off in one tap', async () => {
   const request = mockApi('PATCH /items/item-1', unavailableLoaf);
   mockCatalogue(buildCatalogue([unavailableLoaf]));
 
-  await pressControl('switch', LOAF_SWITCH);
+  await pressControl(LOAF_SWITCH, 'switch');
 
   await waitFor(() => expect(screen.getByRole('switch', { name: LOAF_SWITCH })).not.toBeChecked());
   expect(request.mock.lastCall?.[0].body).toEqual({ available: false });
@@ -100,7 +101,7 @@ test('keeps the switch on when there is no connection', async () => {
   await renderCatalogue();
   mockApi('PATCH /items/item-1', NO_CONNECTION);
 
-  await pressControl('switch', LOAF_SWITCH);
+  await pressControl(LOAF_SWITCH, 'switch');
 
   await screen.findAllByText('No connection');
   expect(screen.getByRole('switch', { name: LOAF_SWITCH })).toBeChecked();

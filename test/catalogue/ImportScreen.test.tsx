@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import type { ImportColumn, ImportReport } from '@/apis/catalogueFiles';
 import { ImportScreen } from '@/components/catalogue/import/ImportScreen';
+import { pressControl } from '@test/support/controls';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
 import { pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
-
-import { pressControl } from './support';
 
 const IMPORT_ROUTE = 'POST /shops/shop-1/catalogue/import';
 
@@ -65,7 +64,7 @@ async function openPreview() {
 }
 
 async function openOutcome(name: string) {
-  await pressControl('tab', name);
+  await pressControl(name, 'tab');
   await layOutLists();
 }
 
@@ -85,7 +84,7 @@ test('does not go on with prices that exclude tax', async () => {
 test('previews with the corrected mapping', async () => {
   await chooseFile();
   await pressButton('Price, Prix');
-  await pressControl('radio', 'Sur place');
+  await pressControl('Sur place', 'radio');
 
   const request = await openPreview();
 

@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { EditItemScreen, NewItemScreen } from '@/components/catalogue/item/ItemScreen';
+import { pressControl } from '@test/support/controls';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
 import { fillFields, pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
-import { CATALOGUE, LOAF, mockCatalogue, pressControl } from './support';
+import { CATALOGUE, LOAF, mockCatalogue } from './support';
 
 async function renderFilledNewItem(catalogue = CATALOGUE) {
   const adapters = createFakeAdapters();
@@ -32,7 +33,7 @@ async function saveNewItem() {
 async function choosePhoto() {
   await pressButton('Add a photo');
   await pressButton('Take a photo');
-  await waitFor(() => expect(screen.queryByText('Take a photo')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Take a photo')).not.toBeOnTheScreen());
 }
 
 test('creates an item from a name and a typed price', async () => {
@@ -73,14 +74,14 @@ test('shows the price per litre while the quantity is typed', async () => {
   await renderFilledNewItem();
 
   fillFields({ 'Net quantity': '50' });
-  await pressControl('radio', 'cl');
+  await pressControl('cl', 'radio');
 
   expect(screen.getByText(/€7.60\/L/)).toBeOnTheScreen();
 });
 
 test('sends an empty list when the item has no allergens', async () => {
   const request = await renderFilledNewItem();
-  await pressControl('tab', 'None');
+  await pressControl('None', 'tab');
 
   await saveNewItem();
 
@@ -89,9 +90,9 @@ test('sends an empty list when the item has no allergens', async () => {
 
 test('sends the selected allergens', async () => {
   const request = await renderFilledNewItem();
-  await pressControl('tab', 'Contains');
-  await pressControl('checkbox', 'Milk');
-  await pressControl('checkbox', 'Gluten');
+  await pressControl('Contains', 'tab');
+  await pressControl('Milk', 'checkbox');
+  await pressControl('Gluten', 'checkbox');
 
   await saveNewItem();
 
@@ -100,7 +101,7 @@ test('sends the selected allergens', async () => {
 
 test('refuses "Contains" with no allergen selected', async () => {
   await renderFilledNewItem();
-  await pressControl('tab', 'Contains');
+  await pressControl('Contains', 'tab');
 
   await pressButton('Add to the catalogue');
 
@@ -109,7 +110,7 @@ test('refuses "Contains" with no allergen selected', async () => {
 
 test('sends the 18+ flag', async () => {
   const request = await renderFilledNewItem();
-  await pressControl('switch', 'Adults only (18+)');
+  await pressControl('Adults only (18+)', 'switch');
 
   await saveNewItem();
 

@@ -7,17 +7,18 @@ import {
   ItemOrderScreen,
 } from '@/components/catalogue/categories/ReorderScreens';
 import { buildCatalogue } from '@test/factories/catalogue';
+import { pressControl } from '@test/support/controls';
 import { fillFields, pressButton } from '@test/support/forms';
 import { layOutLists } from '@test/support/layOutLists';
 import { mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/render';
 
-import { CATALOGUE, mockCatalogue, pressControl } from './support';
+import { CATALOGUE, mockCatalogue } from './support';
 
 async function renderScreen(element: ReactElement, catalogue = CATALOGUE) {
   mockCatalogue(catalogue);
   await renderApp(element, { role: 'merchant', params: { categoryId: 'category-1' } });
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   await layOutLists();
 }
 
@@ -67,7 +68,7 @@ test('moves the items of a deleted category by default', async () => {
 
 test('deletes the items with their category when asked to', async () => {
   const request = await openDeletionSheet();
-  await pressControl('radio', 'Delete them too');
+  await pressControl('Delete them too', 'radio');
 
   await confirmDeletion();
 

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Catalogue } from '@/apis/catalogue';
 import { buildCategory, buildItem } from '@test/factories/catalogue';
 import { buildShop } from '@test/factories/shop';
@@ -26,8 +24,4 @@ export const CATALOGUE: Catalogue = {
 export function mockCatalogue(response: object = CATALOGUE) {
   mockApi('GET /shops/shop-1', buildShop());
   return mockApi('GET /shops/shop-1/catalogue', response);
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

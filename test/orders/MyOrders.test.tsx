@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { MyOrdersScreen } from '@/components/orders/MyOrdersScreen';
 import { buildOrder } from '@test/factories/order';
@@ -6,6 +6,7 @@ import { layOutLists } from '@test/support/layOutLists';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 import { mockOrderList } from '@test/support/mockOrders';
 import { getCurrentLocation, renderApp } from '@test/support/render';
+import { advanceTime } from '@test/support/timers';
 
 const PAST_ORDER = buildOrder({ id: 'order-2', number: 'X3Y8C4', status: 'handed_over' });
 
@@ -71,7 +72,7 @@ test('moves an order that a poll finds closed to the past orders', async () => {
   await findOrderCard('Sent');
 
   mockOrderList([buildOrder({ status: 'expired' })]);
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await advanceTime(15_000);
 
   expect(await findOrderCard('Expired')).toBeOnTheScreen();
 });

@@ -4,9 +4,8 @@ import { ClosuresScreen } from '@/components/settings/ClosuresScreen';
 import { addMonths, getLocalDate, getMonth } from '@/lib/calendar';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
-
-import { mockShop } from './mockShop';
 
 const SUMMER = { startDate: '2099-08-01', endDate: '2099-08-21' };
 const CHRISTMAS = { startDate: '2099-12-25', endDate: '2099-12-25' };

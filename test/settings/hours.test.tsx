@@ -4,9 +4,8 @@ import { HoursScreen } from '@/components/settings/HoursScreen';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
-
-import { mockShop } from './mockShop';
 
 const TUESDAY = { day: 2, open: '07:00', close: '19:30' };
 

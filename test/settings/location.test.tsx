@@ -6,9 +6,8 @@ import { buildAddressMatch } from '@test/factories/partner';
 import { waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
-
-import { mockShop } from './mockShop';
 
 async function placeStoppingPoint() {
   const map = await screen.findByLabelText('Map of the stopping point');

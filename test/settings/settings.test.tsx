@@ -7,9 +7,8 @@ import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
+import { mockShop } from '@test/support/mockShop';
 import { getCurrentLocation, renderApp } from '@test/support/render';
-
-import { mockShop } from './mockShop';
 
 function renderSettings(adapters = createFakeAdapters()) {
   return renderApp(<SettingsScreen />, { role: 'merchant', adapters });

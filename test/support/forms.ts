@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from './controls';
+
 /** Types each value in the field that has its key as label. */
 export function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -7,6 +9,6 @@ export function fillFields(valuesByLabel: Record<string, string>) {
   }
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export function pressButton(name: string | RegExp) {
+  return pressControl(name, 'button');
 }

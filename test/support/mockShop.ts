@@ -1,7 +1,8 @@
 import type { Shop } from '@/apis/shops';
 import { buildCatalogue } from '@test/factories/catalogue';
 import { buildShop } from '@test/factories/shop';
-import { mockApi } from '@test/support/mockApi';
+
+import { mockApi } from './mockApi';
 
 /** Serves the merchant's shop and its catalogue. Returns the mock of PATCH, which applies the body. */
 export function mockShop(overrides: Partial<Shop> = {}) {

@@ -1,0 +1,6 @@
+import { act } from '@testing-library/react-native';
+
+/** Needs Jest's fake timers. */
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
