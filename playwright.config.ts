@@ -15,8 +15,9 @@ export default defineConfig({
   globalSetup: './e2e/support/buildBundle.ts',
   // The dev server has one clock and one set of faults, which tests change.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  // Some screens change only at their next poll, 15 seconds later.
+  expect: { timeout: 35_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

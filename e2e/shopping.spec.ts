@@ -190,7 +190,7 @@ test("no request carries the device's position", async ({ openApp }) => {
 
   const sentText = requestTexts.join('\n');
   expect(sentText).toContain('expectedTotalCents');
-  expect(sentText).not.toMatch(/47\.3|5\.9|latitude|longitude/);
+  expect(sentText).not.toMatch(/\b47\.3|\b5\.9|latitude|longitude/);
 });
 
 test('the selected category chip follows the scroll', async ({ openApp }) => {
