@@ -4,7 +4,7 @@ import { ClosuresScreen } from '@/components/settings/ClosuresScreen';
 import { addMonths, getLocalDate, getMonth } from '@/lib/calendar';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
-import { mockShop } from '@test/support/mockShop';
+import { mockEditableShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
 
 const SUMMER = { startDate: '2099-08-01', endDate: '2099-08-21' };
@@ -12,7 +12,7 @@ const CHRISTMAS = { startDate: '2099-12-25', endDate: '2099-12-25' };
 
 test('adds the range between two tapped days', async () => {
   const nextMonth = addMonths(getMonth(getLocalDate(Date.now(), 'Europe/Paris')), 1);
-  const updateRequest = mockShop({ closures: [SUMMER] });
+  const updateRequest = mockEditableShop({ closures: [SUMMER] });
   await renderApp(<ClosuresScreen />, { role: 'merchant' });
 
   await pressButton('Add a closure');
@@ -26,7 +26,7 @@ test('adds the range between two tapped days', async () => {
 });
 
 test('removes a closure after a confirmation', async () => {
-  const updateRequest = mockShop({ closures: [SUMMER, CHRISTMAS] });
+  const updateRequest = mockEditableShop({ closures: [SUMMER, CHRISTMAS] });
   await renderApp(<ClosuresScreen />, { role: 'merchant' });
 
   await pressButton('Remove the closure of 25 Dec');
@@ -36,7 +36,7 @@ test('removes a closure after a confirmation', async () => {
 });
 
 test('hides a closure that has ended', async () => {
-  mockShop({ closures: [{ startDate: '2020-08-01', endDate: '2020-08-21' }] });
+  mockEditableShop({ closures: [{ startDate: '2020-08-01', endDate: '2020-08-21' }] });
   await renderApp(<ClosuresScreen />, { role: 'merchant' });
 
   expect(await screen.findByText('No closures planned')).toBeOnTheScreen();

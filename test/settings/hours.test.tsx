@@ -4,13 +4,13 @@ import { HoursScreen } from '@/components/settings/HoursScreen';
 import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
-import { mockShop } from '@test/support/mockShop';
+import { mockEditableShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
 
 const TUESDAY = { day: 2, open: '07:00', close: '19:30' };
 
 async function openTuesday() {
-  const updateRequest = mockShop({ hours: [TUESDAY] });
+  const updateRequest = mockEditableShop({ hours: [TUESDAY] });
   await renderApp(<HoursScreen />, { role: 'merchant' });
   await pressButton(/^Tuesday/);
   return updateRequest;
@@ -79,7 +79,7 @@ test('refuses overlapping time slots', async () => {
 });
 
 test('fills an empty week from a preset', async () => {
-  mockShop({ hours: [] });
+  mockEditableShop({ hours: [] });
   await renderApp(<HoursScreen />, { role: 'merchant' });
 
   await pressButton('Monday to Saturday');

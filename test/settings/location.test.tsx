@@ -6,7 +6,7 @@ import { buildAddressMatch } from '@test/factories/partner';
 import { waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { buildErrorResponse, mockApi } from '@test/support/mockApi';
-import { mockShop } from '@test/support/mockShop';
+import { mockEditableShop } from '@test/support/mockShop';
 import { renderApp } from '@test/support/render';
 
 async function placeStoppingPoint() {
@@ -15,7 +15,7 @@ async function placeStoppingPoint() {
 }
 
 test('saves a new address with its position', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   const { label, lat, lng } = buildAddressMatch();
   mockApi('GET /addresses', { items: [buildAddressMatch()] });
   await renderApp(<ShopAddressScreen />, { role: 'merchant' });
@@ -28,7 +28,7 @@ test('saves a new address with its position', async () => {
 });
 
 test('saves the stopping point with its instructions', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderApp(<StoppingPointScreen />, { role: 'merchant' });
 
   await placeStoppingPoint();
@@ -40,7 +40,7 @@ test('saves the stopping point with its instructions', async () => {
 });
 
 test('returns the stopping point to the door', async () => {
-  const updateRequest = mockShop({ pickupLat: 48.8545, pickupLng: 2.371 });
+  const updateRequest = mockEditableShop({ pickupLat: 48.8545, pickupLng: 2.371 });
   await renderApp(<StoppingPointScreen />, { role: 'merchant' });
 
   await pressButton('Use the shop’s door');
@@ -51,7 +51,7 @@ test('returns the stopping point to the door', async () => {
 });
 
 test('shows that a stopping point is too far', async () => {
-  mockShop();
+  mockEditableShop();
   const fields = [{ field: 'pickupLat', code: 'pickup_too_far' }];
   mockApi('PATCH /shops/shop-1', buildErrorResponse(422, 'validation_error', { fields }));
   await renderApp(<StoppingPointScreen />, { role: 'merchant' });

@@ -7,7 +7,7 @@ import { pressControl, waitForRequestBody } from '@test/support/controls';
 import { buildPickedFile, createFakeAdapters } from '@test/support/fakeAdapters';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
-import { mockShop } from '@test/support/mockShop';
+import { mockEditableShop } from '@test/support/mockShop';
 import { getCurrentLocation, renderApp } from '@test/support/render';
 
 function renderSettings(adapters = createFakeAdapters()) {
@@ -15,7 +15,7 @@ function renderSettings(adapters = createFakeAdapters()) {
 }
 
 test('switches orders off', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderSettings();
 
   await pressControl('Open for orders', 'switch');
@@ -25,7 +25,7 @@ test('switches orders off', async () => {
 });
 
 test('keeps the switch on when the server does not answer', async () => {
-  mockShop();
+  mockEditableShop();
   mockApi('PATCH /shops/shop-1', NO_CONNECTION);
   await renderSettings();
 
@@ -36,7 +36,7 @@ test('keeps the switch on when the server does not answer', async () => {
 });
 
 test('pauses orders in one tap', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderSettings();
 
   await pressButton('Pause for 30 min');
@@ -46,7 +46,7 @@ test('pauses orders in one tap', async () => {
 
 test('resumes a paused shop', async () => {
   const pausedUntil = '2027-01-10T11:30:00Z';
-  const updateRequest = mockShop({ isOpen: false, closedReason: 'paused', pausedUntil });
+  const updateRequest = mockEditableShop({ isOpen: false, closedReason: 'paused', pausedUntil });
   await renderSettings();
 
   expect(await screen.findByText('Paused until 12:30')).toBeOnTheScreen();
@@ -56,21 +56,21 @@ test('resumes a paused shop', async () => {
 });
 
 test('says why the shop switched itself off', async () => {
-  mockShop({ acceptingOrders: false, isOpen: false, pauseReason: 'expired_orders' });
+  mockEditableShop({ acceptingOrders: false, isOpen: false, pauseReason: 'expired_orders' });
   await renderSettings();
 
   expect(await screen.findByText(/three unanswered orders/)).toBeOnTheScreen();
 });
 
 test('shows the reason of a suspension', async () => {
-  mockShop({ status: 'suspended', suspensionReason: 'Roadworks', isOpen: false });
+  mockEditableShop({ status: 'suspended', suspensionReason: 'Roadworks', isOpen: false });
   await renderSettings();
 
   expect(await screen.findByText(/Reason: Roadworks/)).toBeOnTheScreen();
 });
 
 test('leads a new shop to its missing hours', async () => {
-  mockShop({ hours: [] });
+  mockEditableShop({ hours: [] });
   mockApi('GET /shops/shop-1/catalogue', buildCatalogue([]));
   await renderSettings();
 
@@ -81,7 +81,7 @@ test('leads a new shop to its missing hours', async () => {
 });
 
 test('saves the preparation time', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderSettings();
 
   await pressButton('Preparation time');
@@ -91,7 +91,7 @@ test('saves the preparation time', async () => {
 });
 
 test('removes the open order limit', async () => {
-  const updateRequest = mockShop({ maxOpenOrders: 5 });
+  const updateRequest = mockEditableShop({ maxOpenOrders: 5 });
   await renderSettings();
 
   await pressButton('Open order limit');
@@ -101,7 +101,7 @@ test('removes the open order limit', async () => {
 });
 
 test('clears the phone when its field is emptied', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderSettings();
 
   await pressButton(/^Phone/);
@@ -112,7 +112,7 @@ test('clears the phone when its field is emptied', async () => {
 });
 
 test('does not send an invalid phone', async () => {
-  const updateRequest = mockShop();
+  const updateRequest = mockEditableShop();
   await renderSettings();
 
   await pressButton(/^Phone/);
@@ -124,7 +124,7 @@ test('does not send an invalid phone', async () => {
 });
 
 test('uploads the chosen cover photo', async () => {
-  mockShop();
+  mockEditableShop();
   const photo = buildPickedFile('front.jpg');
   const uploadRequest = mockApi('PUT /shops/shop-1/photos/cover', buildShop());
   const adapters = createFakeAdapters();

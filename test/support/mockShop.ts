@@ -4,10 +4,16 @@ import { buildShop } from '@test/factories/shop';
 
 import { mockApi } from './mockApi';
 
-/** Serves the merchant's shop and its catalogue. Returns the mock of PATCH, which applies the body. */
+/** Serves the merchant's shop and its catalogue. */
 export function mockShop(overrides: Partial<Shop> = {}) {
-  const shop = buildShop(overrides);
-  mockApi('GET /shops/shop-1', shop);
+  mockApi('GET /shops/shop-1', buildShop(overrides));
   mockApi('GET /shops/shop-1/catalogue', buildCatalogue());
-  return mockApi('PATCH /shops/shop-1', ({ body }) => ({ ...shop, ...(body as object) }));
+}
+
+/** Also answers PATCH, by applying its body. Returns the mock of that request. */
+export function mockEditableShop(overrides: Partial<Shop> = {}) {
+  mockShop(overrides);
+  return mockApi('PATCH /shops/shop-1', ({ body }) =>
+    buildShop({ ...overrides, ...(body as Partial<Shop>) }),
+  );
 }
