@@ -24,6 +24,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-actions-sheet', () => ({
+  ...jest.requireActual('react-native-actions-sheet'),
+  __esModule: true,
+  default: require('./InstantActionSheet').InstantActionSheet,
+}));
 jest.mock('expo/fetch', () => ({ fetch: require('./fakeEventStream').fetchEventStream }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
@@ -86,5 +91,5 @@ afterEach(() => {
   });
 });
 
-// The sheet library does not clear its closing timer, which crashes Jest if it fires after teardown.
+// An animation's timer crashes Jest if it fires after teardown.
 afterAll(() => new Promise((resolve) => setTimeout(resolve, durations.normal)));
