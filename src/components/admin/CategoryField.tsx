@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError, Illustration, Text, Touchable } from '@/components/core';
+import { FieldError, Illustration, Text, Touchable, useIsTextLarge } from '@/components/core';
 import { colors, radii, sizes, spacing, tones } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
 import { getTradeIllustration, isKnownTrade, TRADES } from '@/lib/trades';
@@ -12,6 +12,7 @@ import { getTradeIllustration, isKnownTrade, TRADES } from '@/lib/trades';
 export function CategoryField(): ReactElement {
   const { t } = useTranslation('admin');
   const { getTradeLabel } = useLabels();
+  const isTextLarge = useIsTextLarge();
   const { field, fieldState, formState } = useController<{ category: string }>({
     name: 'category',
     rules: { required: t('form.categoryMissing') },
@@ -37,7 +38,7 @@ export function CategoryField(): ReactElement {
               aria-label={getTradeLabel(category)}
               aria-checked={isSelected}
               onPress={() => field.onChange(category)}
-              style={[styles.tile, isSelected && styles.selected]}
+              style={[styles.tile, isTextLarge && styles.wideTile, isSelected && styles.selected]}
             >
               <Illustration name={getTradeIllustration(category)} size={sizes.iconTile} />
               <Text variant="smallStrong" color={isSelected ? 'gold' : 'secondary'} align="center">
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wideTile: { flexBasis: '45%' },
   selected: { borderColor: colors.gold, backgroundColor: tones.gold.surface },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Partner } from '@/apis/partners';
-import { Badge, Card, ImageTile, Text } from '@/components/core';
+import { Badge, Card, ImageTile, Text, useIsScreenNarrow, useIsTextLarge } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
 import { getTradeIllustration } from '@/lib/trades';
@@ -28,6 +28,8 @@ export const PartnerCard = memo(function PartnerCard({
 }: PartnerCardProps): ReactElement {
   const { t } = useTranslation('admin');
   const { getTradeLabel } = useLabels();
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const missingSetup = useMissingSetup(partner);
   const summary = [partner.name, t(`statuses.${partner.status}`), partner.address, missingSetup];
 
@@ -37,16 +39,18 @@ export const PartnerCard = memo(function PartnerCard({
       onPress={() => onPress(partner.id)}
       style={styles.card}
     >
-      <ImageTile
-        illustration={getTradeIllustration(partner.category)}
-        photoUrl={partner.coverPhotoUrl}
-        size={sizes.tileLarge}
-      />
+      {!isTextLarge && (
+        <ImageTile
+          illustration={getTradeIllustration(partner.category)}
+          photoUrl={partner.coverPhotoUrl}
+          size={isScreenNarrow ? sizes.tileSmall : sizes.tileLarge}
+        />
+      )}
       <View style={styles.details}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {partner.name}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" numberOfLines={2}>
           {partner.address}
         </Text>
         <View style={styles.status}>

@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/context';
 import type { Partner } from '@/apis/partners';
-import { Card, Divider, ImageTile, Row, Text } from '@/components/core';
+import {
+  Card,
+  Divider,
+  ImageTile,
+  Row,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLabels } from '@/hooks/useLabels';
@@ -22,16 +30,20 @@ export function PartnerSummary({ partner }: { partner: Partner }): ReactElement 
   const { callPhone } = useLinks();
   const { formatDate } = useFormatters();
   const { getTradeLabel } = useLabels();
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const { id, name, lat, lng, phone } = partner;
 
   return (
     <>
       <View style={styles.identity}>
-        <ImageTile
-          illustration={getTradeIllustration(partner.category)}
-          photoUrl={partner.coverPhotoUrl}
-          size={sizes.tileLarge}
-        />
+        {!isTextLarge && (
+          <ImageTile
+            illustration={getTradeIllustration(partner.category)}
+            photoUrl={partner.coverPhotoUrl}
+            size={isScreenNarrow ? sizes.tileSmall : sizes.tileLarge}
+          />
+        )}
         <View style={styles.titles}>
           <Text role="heading" variant="heading">
             {name}

@@ -52,6 +52,8 @@ export function PartnersScreen(): ReactElement {
   const counts = data?.pages[0];
   const shopCount = counts && counts.activeCount + counts.suspendedCount;
 
+  const hasNoPartners = shopCount === 0 && !searchText && !partnersQuery.isPlaceholderData;
+
   function clearFilters(): void {
     setSearchText('');
     setStatus('all');
@@ -98,21 +100,29 @@ export function PartnersScreen(): ReactElement {
       }
     >
       <View style={styles.filters}>
-        <SearchField
-          label={t('search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={MAX_QUERY_LENGTH}
-        />
-        <SegmentedControl
-          value={status}
-          onChange={setStatus}
-          options={[
-            { value: 'all', label: t('filters.all'), count: shopCount },
-            { value: 'active', label: t('filters.active'), count: counts?.activeCount },
-            { value: 'suspended', label: t('filters.suspended'), count: counts?.suspendedCount },
-          ]}
-        />
+        {!hasNoPartners && (
+          <>
+            <SearchField
+              label={t('search')}
+              value={searchText}
+              onChangeText={setSearchText}
+              maxLength={MAX_QUERY_LENGTH}
+            />
+            <SegmentedControl
+              value={status}
+              onChange={setStatus}
+              options={[
+                { value: 'all', label: t('filters.all'), count: shopCount },
+                { value: 'active', label: t('filters.active'), count: counts?.activeCount },
+                {
+                  value: 'suspended',
+                  label: t('filters.suspended'),
+                  count: counts?.suspendedCount,
+                },
+              ]}
+            />
+          </>
+        )}
         {data && isOffline && (
           <OfflineBanner updatedAt={partnersQuery.dataUpdatedAt} onRetry={refetch} />
         )}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffMember } from '@/apis/partners';
-import { ConfirmSheet, IconButton, RingedInitial, Row } from '@/components/core';
+import { ConfirmSheet, IconButton, RingedInitial, Row, useIsTextLarge } from '@/components/core';
 import { useRemoveStaffMember } from '@/hooks/usePartners';
 import { showToast } from '@/lib/toast';
 
@@ -15,6 +15,7 @@ export function StaffMemberRow({ shopId, member }: StaffMemberRowProps): ReactEl
   const { t } = useTranslation('admin');
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useRemoveStaffMember(shopId);
+  const isTextLarge = useIsTextLarge();
   const name = `${member.firstName} ${member.lastName}`;
 
   function handleRemoval(): void {
@@ -25,7 +26,7 @@ export function StaffMemberRow({ shopId, member }: StaffMemberRowProps): ReactEl
   return (
     <>
       <Row
-        leading={<RingedInitial name={member.firstName} />}
+        leading={!isTextLarge && <RingedInitial name={member.firstName} />}
         label={name}
         description={member.email}
         trailing={

@@ -54,7 +54,8 @@ export function SuspensionButton({ partner }: { partner: Partner }): ReactElemen
       <ConfirmSheet
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('suspension.suspendTitle', { name: partner.name })}
+        title={t('suspension.suspendTitle')}
+        subtitle={partner.name}
         message={t('suspension.suspendMessage')}
         confirmLabel={t('suspension.confirm')}
         confirmVariant="danger"

@@ -1,7 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, DetailHeader, Footer, RingedIllustration, Screen, Text } from '@/components/core';
+import {
+  Button,
+  DetailHeader,
+  Footer,
+  RingedIllustration,
+  Screen,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { type IllustrationName, spacing } from '@/constants';
 
 const ILLUSTRATION_SIZE = 88;
@@ -29,6 +38,8 @@ export function AuthScreen({
   onBack,
   children,
 }: AuthScreenProps): ReactElement {
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   return (
     <Screen
       glow
@@ -39,7 +50,7 @@ export function AuthScreen({
         </Footer>
       }
     >
-      {illustration && (
+      {illustration && !isScreenNarrow && !isTextLarge && (
         <RingedIllustration name={illustration} tone="action" size={ILLUSTRATION_SIZE} />
       )}
       <View style={styles.titles}>

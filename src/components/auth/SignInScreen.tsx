@@ -38,7 +38,7 @@ export function SignInScreen(): ReactElement {
   return (
     <FormProvider {...form}>
       <AuthScreen
-        illustration="oncoming-automobile"
+        illustration="shopping-bags"
         title={t('signIn.title')}
         subtitle={t('signIn.subtitle')}
         submitLabel={t('signIn.action')}

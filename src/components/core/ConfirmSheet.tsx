@@ -9,6 +9,8 @@ interface ConfirmSheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
+  /** The name of what the action applies to. */
+  subtitle?: string;
   message?: string;
   confirmLabel: string;
   confirmVariant?: ButtonVariant;

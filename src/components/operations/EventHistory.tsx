@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { OrderEvent } from '@/apis/operations';
 import type { Order } from '@/apis/orders';
-import { Card, type IconName, IconTile, Text } from '@/components/core';
+import { Card, type IconName, IconTile, Text, useIsTextLarge } from '@/components/core';
 import { PHASE_APPEARANCES } from '@/components/orders/orderPhase';
 import { colors, sizes, spacing, type Tone } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -27,6 +27,7 @@ interface EventHistoryProps {
 export function EventHistory({ order, events }: EventHistoryProps): ReactElement {
   const { t } = useTranslation(['operations', 'orders']);
   const { formatShortDate, formatTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
 
   function describeActor({ actorRole, actorFirstName }: OrderEvent): string {
     const role = t(`actors.${actorRole ?? 'server'}`);
@@ -50,10 +51,12 @@ export function EventHistory({ order, events }: EventHistoryProps): ReactElement
         const reason = describeReason(event);
         return (
           <View key={event.id} accessible role="listitem" style={styles.row}>
-            <View style={styles.rail}>
-              <IconTile round name={icon} tone={tone} />
-              {index < events.length - 1 && <View style={styles.connector} />}
-            </View>
+            {!isTextLarge && (
+              <View style={styles.rail}>
+                <IconTile round name={icon} tone={tone} />
+                {index < events.length - 1 && <View style={styles.connector} />}
+              </View>
+            )}
             <View style={styles.text}>
               <Text variant="label">{t(`events.${event.kind}`)}</Text>
               {reason && (

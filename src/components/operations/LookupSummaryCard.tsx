@@ -18,7 +18,7 @@ export function LookupSummaryCard({ order }: { order: Order }): ReactElement {
   return (
     <Card>
       <View style={[styles.row, styles.spread]}>
-        <View>
+        <View style={styles.titles}>
           <Text role="heading" variant="title">
             {order.number}
           </Text>
@@ -37,9 +37,14 @@ export function LookupSummaryCard({ order }: { order: Order }): ReactElement {
         <PaymentStateBadge order={order} />
       </View>
       {order.paymentRef && (
-        <Text selectable variant="small" color="muted">
-          {t('lookup.paymentReference', { reference: order.paymentRef })}
-        </Text>
+        <View>
+          <Text variant="small" color="muted">
+            {t('lookup.paymentReference')}
+          </Text>
+          <Text selectable variant="small" color="secondary">
+            {order.paymentRef}
+          </Text>
+        </View>
       )}
       <Divider />
       <ShopHeading shop={order.shop} />
@@ -49,5 +54,6 @@ export function LookupSummaryCard({ order }: { order: Order }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  titles: { maxWidth: '100%' },
   spread: { justifyContent: 'space-between', alignItems: 'flex-start' },
 });

@@ -1,18 +1,24 @@
-import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Overview, ShopOverview } from '@/apis/operations';
-import { EmptyState, List, SearchField, Section, StatTile } from '@/components/core';
+import {
+  EmptyState,
+  List,
+  SearchField,
+  Section,
+  StatTile,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createSearchMatcher } from '@/lib/search';
 
 import { ShopOverviewCard } from './ShopOverviewCard';
 
-const SHOP_CARD_HEIGHT = 204;
-const MIN_TILE_WIDTH = 100;
+export const SHOP_CARD_HEIGHT = 204;
 
 interface ShopRow {
   shop: ShopOverview;
@@ -38,28 +44,31 @@ function buildRows(shops: ShopOverview[], searchText: string): ShopRow[] {
 function OverviewTotals({ overview }: { overview: Overview }): ReactElement {
   const { t } = useTranslation('operations');
   const { formatNumber, formatPercent } = useFormatters();
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
+  const tileStyle = [isScreenNarrow && styles.narrowTile, isTextLarge && styles.wideTile];
   const attentionCount = overview.shops.filter((shop) => shop.attentionReasons.length > 0).length;
 
   return (
     <View style={styles.totals}>
       <StatTile
         icon="receipt-long"
-        label={t('figures.orders')}
+        label={t('figures.orders', { count: overview.orderCount })}
         value={formatNumber(overview.orderCount)}
-        style={styles.tile}
+        style={tileStyle}
       />
       <StatTile
         icon="timer-off"
         label={t('figures.expired')}
         value={overview.expiryRate === null ? '–' : formatPercent(overview.expiryRate)}
-        style={styles.tile}
+        style={tileStyle}
       />
       <StatTile
         icon={attentionCount > 0 ? 'flag' : 'check-circle'}
         color={attentionCount > 0 ? 'gold' : 'success'}
         label={t('figures.toCheck')}
         value={formatNumber(attentionCount)}
-        style={styles.tile}
+        style={tileStyle}
       />
     </View>
   );
@@ -81,16 +90,6 @@ export function OverviewList({
   const { t } = useTranslation('operations');
   const rows = useMemo(() => buildRows(overview.shops, searchText), [overview.shops, searchText]);
 
-  if (overview.shops.length === 0) {
-    return (
-      <EmptyState
-        illustration="bar-chart"
-        title={t('overview.emptyTitle')}
-        message={t('overview.emptyMessage')}
-        action={{ label: t('overview.openPartners'), onPress: () => router.navigate('/partners') }}
-      />
-    );
-  }
   return (
     <List
       data={rows}
@@ -123,5 +122,6 @@ export function OverviewList({
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { minWidth: MIN_TILE_WIDTH },
+  narrowTile: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  wideTile: { minWidth: '45%' },
 });

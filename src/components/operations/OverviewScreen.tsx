@@ -1,27 +1,46 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  EmptyState,
   ErrorState,
   Header,
   OfflineBanner,
   Screen,
   SegmentedControl,
-  SkeletonCards,
+  Skeleton,
+  SkeletonGroup,
 } from '@/components/core';
-import { spacing } from '@/constants';
+import { radii, sizes, spacing } from '@/constants';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOverview } from '@/hooks/useOperations';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-import { OverviewList } from './OverviewList';
+import { OverviewList, SHOP_CARD_HEIGHT } from './OverviewList';
 
+const TILE_HEIGHT = 96;
 const PERIOD_DAYS = { day: 1, week: 7, month: 30 };
 
 type Period = keyof typeof PERIOD_DAYS;
 
 const PERIODS = Object.keys(PERIOD_DAYS) as Period[];
+
+function OverviewSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <View style={styles.tiles}>
+        <Skeleton width="32%" height={TILE_HEIGHT} radius={radii.banner} />
+        <Skeleton width="32%" height={TILE_HEIGHT} radius={radii.banner} />
+        <Skeleton width="32%" height={TILE_HEIGHT} radius={radii.banner} />
+      </View>
+      <Skeleton height={sizes.input} radius={radii.input} />
+      <Skeleton width="30%" />
+      <Skeleton height={SHOP_CARD_HEIGHT} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation('operations');
@@ -29,13 +48,39 @@ export function OverviewScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>('week');
   const [searchText, setSearchText] = useState('');
   const { data: overview, error, dataUpdatedAt, refetch } = useOverview(PERIOD_DAYS[period]);
+  const hasShops = overview !== undefined && overview.shops.length > 0;
 
-  return (
-    <Screen
-      glow
-      scroll={false}
-      header={<Header title={t('overview.title')} subtitle={t('overview.subtitle')} />}
-    >
+  function renderContent(): ReactElement {
+    if (hasShops) {
+      return (
+        <OverviewList
+          overview={overview}
+          searchText={searchText}
+          onSearch={setSearchText}
+          onRefresh={refetch}
+        />
+      );
+    }
+    if (overview) {
+      return (
+        <EmptyState
+          illustration="bar-chart"
+          title={t('overview.emptyTitle')}
+          message={t('overview.emptyMessage')}
+          action={{
+            label: t('overview.openPartners'),
+            onPress: () => router.navigate('/partners'),
+          }}
+        />
+      );
+    }
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+    return <OverviewSkeleton />;
+  }
+
+  const header = (
+    <>
+      <Header title={t('overview.title')} subtitle={t('overview.subtitle')} />
       <View style={styles.controls}>
         <SegmentedControl
           options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
@@ -45,21 +90,18 @@ export function OverviewScreen(): ReactElement {
         {overview && (!isOnline || error) && (
           <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} />
         )}
-        {!overview && !error && <SkeletonCards />}
       </View>
-      {!overview && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
-      {overview && (
-        <OverviewList
-          overview={overview}
-          searchText={searchText}
-          onSearch={setSearchText}
-          onRefresh={refetch}
-        />
-      )}
+    </>
+  );
+
+  return (
+    <Screen glow scroll={!hasShops} header={header}>
+      {renderContent()}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  tiles: { flexDirection: 'row', justifyContent: 'space-between' },
 });

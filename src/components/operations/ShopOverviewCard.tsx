@@ -83,7 +83,10 @@ export const ShopOverviewCard = memo(function ShopOverviewCard({
         </View>
       )}
       <View style={styles.figures}>
-        <Figure label={t('figures.orders')} value={formatNumber(shop.orderCount)} />
+        <Figure
+          label={t('figures.orders', { count: shop.orderCount })}
+          value={formatNumber(shop.orderCount)}
+        />
         <Figure
           label={t('figures.expired')}
           value={expiryRate === null ? '–' : formatPercent(expiryRate)}
@@ -114,10 +117,13 @@ const styles = StyleSheet.create({
   badges: { flexWrap: 'wrap' },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.card,
   },
-  figure: { flex: 1, gap: spacing.xxs },
+  figure: { flexGrow: 1, gap: spacing.xxs },
   presence: { flex: 1 },
 });

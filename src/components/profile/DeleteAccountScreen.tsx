@@ -37,6 +37,17 @@ export function DeleteAccountScreen(): ReactElement {
           </Footer>
         }
       >
+        {isApiError(deleteAccount.error, 'active_orders') && (
+          <>
+            <Banner
+              icon="block"
+              tone="danger"
+              title={t('deletion.blockedTitle')}
+              message={t(`deletion.${audience}.blocked`)}
+            />
+            {isCustomer && <ActiveOrderBanner />}
+          </>
+        )}
         <RowGroup>
           <Row
             icon="person-off"
@@ -50,17 +61,6 @@ export function DeleteAccountScreen(): ReactElement {
             description={t(`deletion.${audience}.kept`)}
           />
         </RowGroup>
-        {isApiError(deleteAccount.error, 'active_orders') && (
-          <>
-            <Banner
-              icon="block"
-              tone="danger"
-              title={t('deletion.blockedTitle')}
-              message={t(`deletion.${audience}.blocked`)}
-            />
-            {isCustomer && <ActiveOrderBanner />}
-          </>
-        )}
         {/* The return key only closes the keyboard: deleting takes a tap on the button. */}
         <CurrentPasswordField name="password" label={t('deletion.password')} returnKeyType="done" />
       </Screen>

@@ -12,6 +12,7 @@ import {
   Skeleton,
   SkeletonGroup,
   Text,
+  useIsTextLarge,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 import { useMe } from '@/hooks/useMe';
@@ -22,6 +23,7 @@ import { formatPhone } from '@/lib/phone';
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation(['account', 'core']);
   const { data: user, error, dataUpdatedAt, refetch } = useMe();
+  const isTextLarge = useIsTextLarge();
 
   if (!user && error) {
     return (
@@ -55,7 +57,7 @@ export function IdentityCard(): ReactElement {
         <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />
       )}
       <Card style={styles.card}>
-        <RingedInitial name={user.firstName} size={sizes.tile} />
+        {!isTextLarge && <RingedInitial name={user.firstName} size={sizes.tile} />}
         <View style={styles.text}>
           <Text variant="heading" numberOfLines={3}>
             {user.firstName} {user.lastName}

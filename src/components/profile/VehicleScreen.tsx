@@ -17,6 +17,7 @@ import {
   Screen,
   Text,
   UnsavedChangesGuard,
+  useIsScreenNarrow,
 } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -29,11 +30,12 @@ import { VehicleFields } from './VehicleFields';
 
 function PlatePreview(): ReactElement {
   const { t } = useTranslation('account');
+  const isScreenNarrow = useIsScreenNarrow();
   const plate = useWatch<VehicleFormValues, 'vehicle.plate'>({ name: 'vehicle.plate' }).trim();
   return (
     <Card style={styles.preview}>
       {plate ? (
-        <NumberPlate plate={plate.toUpperCase()} size="large" />
+        <NumberPlate plate={plate.toUpperCase()} size={isScreenNarrow ? 'medium' : 'large'} />
       ) : (
         <Illustration name="oncoming-automobile" size={sizes.tile} />
       )}
@@ -108,7 +110,8 @@ function VehicleForm({ initialVehicle }: { initialVehicle?: Vehicle }): ReactEle
         <ConfirmSheet
           visible={isDeletionVisible}
           onClose={() => setIsDeletionVisible(false)}
-          title={t('vehicle.deleteTitle', { plate: vehicle.plate })}
+          title={t('vehicle.deleteTitle')}
+          subtitle={vehicle.plate}
           message={t('vehicle.deleteMessage')}
           confirmLabel={t('vehicle.deleteConfirm')}
           confirmVariant="danger"
@@ -138,5 +141,5 @@ export function VehicleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingVertical: spacing.xl, paddingHorizontal: spacing.xs },
+  preview: { alignItems: 'center', paddingVertical: spacing.xl },
 });

@@ -1,6 +1,6 @@
 export const address = {
   label: 'Address',
-  placeholder: 'e.g. 12 rue de la Roquette, 75011 Paris',
+  placeholder: 'e.g. 8 rue Royale, Lille',
   hint: 'Number, street, postcode and town.',
   noMatchYet: 'No match yet. Add the postcode and the town.',
   searchFailed: 'The address search failed',

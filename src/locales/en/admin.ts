@@ -60,7 +60,7 @@ export const admin = {
   suspension: {
     suspend: 'Suspend shop',
     confirm: 'Suspend',
-    suspendTitle: 'Suspend {{name}}?',
+    suspendTitle: 'Suspend this shop?',
     suspendMessage: 'Customers will no longer see it. Its open orders can still be completed.',
     reason: 'Reason',
     reasonHint: 'The shop’s staff will see it.',

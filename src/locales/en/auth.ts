@@ -8,7 +8,7 @@ export const auth = {
     lastName: 'Last name',
     firstName: 'First name',
     phone: 'Phone',
-    phonePlaceholder: '06 12 34 56 78',
+    phonePlaceholder: 'e.g. 06 12 34 56 78',
     email: 'Email',
     emailPlaceholder: 'name@example.com',
     password: 'Password',

@@ -15,7 +15,13 @@ export const operations = {
     showAll: 'Show all shops',
   },
   periods: { day: '24 hours', week: '7 days', month: '30 days' },
-  figures: { orders: 'Orders', expired: 'Expired', medianWait: 'Median wait', toCheck: 'To check' },
+  figures: {
+    orders_one: 'Order',
+    orders_other: 'Orders',
+    expired: 'Expired',
+    medianWait: 'Median wait',
+    toCheck: 'To check',
+  },
   reasons: {
     self_paused: 'Paused itself',
     stuck_order: 'Order open for over a day',
@@ -39,7 +45,7 @@ export const operations = {
     notFoundMessage: 'Check the number with the customer or the shop.',
     orderedBy: 'Ordered by {{name}}',
     deletedAccount: 'Deleted account',
-    paymentReference: 'Payment reference: {{reference}}',
+    paymentReference: 'Payment reference',
     close: 'Close this order',
     closeOrRefund: 'Close or refund this order',
     history: 'History',

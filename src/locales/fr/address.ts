@@ -2,7 +2,7 @@ import type { address as english } from '../en/address';
 
 export const address: typeof english = {
   label: 'Adresse',
-  placeholder: 'Ex. 12 rue de la Roquette, 75011 Paris',
+  placeholder: 'Ex. 8 rue Royale, Lille',
   hint: 'Numéro, rue, code postal et ville.',
   noMatchYet: 'Aucun résultat pour l’instant. Ajoutez le code postal et la ville.',
   searchFailed: 'La recherche d’adresse a échoué',

@@ -12,7 +12,7 @@ export const admin: typeof english = {
   empty: {
     title: 'Aucun commerce partenaire',
     message: 'Ajoutez un commerce, puis invitez son équipe.',
-    action: 'Ajouter le premier commerce',
+    action: 'Ajouter un commerce',
   },
   noMatch: {
     title: 'Aucun commerce trouvé',
@@ -37,7 +37,7 @@ export const admin: typeof english = {
   },
   staff: {
     title: 'Équipe',
-    invite: 'Inviter quelqu’un',
+    invite: 'Inviter un membre',
     inviteHelp:
       'Cette personne recevra un code par e-mail pour créer son compte dans l’application.',
     email: 'E-mail',
@@ -57,13 +57,13 @@ export const admin: typeof english = {
     sentOn: 'En attente depuis le {{date}}',
     resend: 'Renvoyer l’invitation',
     revoke: 'Annuler l’invitation',
-    help: 'Un renvoi remplace l’ancien code par un nouveau. Une annulation rend le code inutilisable.',
+    help: 'Que vous renvoyiez ou annuliez l’invitation, le code déjà envoyé ne fonctionnera plus.',
     revoked: 'Invitation annulée',
   },
   suspension: {
     suspend: 'Suspendre le commerce',
     confirm: 'Suspendre',
-    suspendTitle: 'Suspendre {{name}}\u00A0?',
+    suspendTitle: 'Suspendre ce commerce\u00A0?',
     suspendMessage:
       'Les clients ne le verront plus. Ses commandes en cours pourront être terminées.',
     reason: 'Motif',

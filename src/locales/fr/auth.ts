@@ -11,7 +11,7 @@ export const auth: typeof english = {
     lastName: 'Nom',
     firstName: 'Prénom',
     phone: 'Téléphone',
-    phonePlaceholder: '06 12 34 56 78',
+    phonePlaceholder: 'Ex. 06 12 34 56 78',
     email: 'E-mail',
     emailPlaceholder: 'nom@exemple.fr',
     password: 'Mot de passe',
@@ -29,7 +29,7 @@ export const auth: typeof english = {
   },
   signUp: {
     title: 'Créez votre compte',
-    subtitle: 'C’est gratuit, et sans frais sur vos commandes.',
+    subtitle: 'Gratuit, et aucun frais sur vos achats.',
     action: 'Créer un compte',
     signInInstead: 'Se connecter avec cet e-mail',
   },
@@ -52,7 +52,8 @@ export const auth: typeof english = {
     title: 'Votre code arrive',
     subtitle: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé.',
     code: 'Code',
-    codeHint: '8 chiffres, valable 30 minutes. Pensez à vérifier vos indésirables.',
+    codeHint:
+      'Ce code à 8 chiffres est valable 30 minutes. Rien reçu\u00A0? Regardez dans vos indésirables.',
     action: 'Changer le mot de passe',
     resend: 'Renvoyer un code',
     resent: 'Un nouveau code arrive',
@@ -60,7 +61,7 @@ export const auth: typeof english = {
   },
   invitation: {
     open: 'J’ai une invitation',
-    title: 'Rejoignez votre commerce',
+    title: 'Rejoignez l’équipe',
     subtitle: 'Utilisez l’adresse e-mail qui a reçu l’invitation.',
     code: 'Code d’invitation',
     codeHint: 'Les 8 chiffres indiqués dans l’e-mail d’invitation.',

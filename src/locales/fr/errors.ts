@@ -19,6 +19,7 @@ export const errors: typeof english = {
     empty_spreadsheet: 'Ce fichier ne contient aucun produit.',
     export_too_large: 'Trop de ventes pour un seul fichier. Exportez semaine par semaine.',
     forbidden: 'Votre compte ne permet pas cette action.',
+    internal_error: 'Le service rencontre un problème. Réessayez dans un instant.',
     invalid_credentials: 'L’e-mail ou le mot de passe est incorrect.',
     invalid_transition: 'Cette commande a changé entre-temps.',
     last_operator: 'Le seul compte opérateur ne peut pas être supprimé.',
