@@ -99,8 +99,6 @@ test('account: states', async ({ openApp, capture, t }) => {
   await capture(page, 'profile-no-vehicle');
 
   const reconnect = await goOffline(page);
-  await clickButton(page, t('account:details.title'));
-  await clickButton(page, t('core:back'));
   await expect(page.getByText(t('core:offline'), { exact: true })).toBeVisible();
   await capture(page, 'profile-offline');
 

@@ -21,13 +21,15 @@ const TITLE_FONT_SIZES = [28, 32, 38, 52];
 
 /**
  * Browsers have no system text size, so this enlarges text as far as a phone would. Icons, drawings
- * and initials keep their size; titles and the labels of the tab bar grow less. The preview
+ * and initials keep their size; titles and the labels of tabs grow less. The preview
  * reports the root font size as `fontScale`. Only `adjustsFontSizeToFit` is not reproduced.
  */
 const LARGE_TEXT_STYLE = `
   html { font-size: ${MAX_FONT_SCALE * 100}%; }
-  [dir='auto'], select { zoom: ${MAX_FONT_SCALE}; }
+  [dir='auto']:where(:not(input, textarea)) { zoom: ${MAX_FONT_SCALE}; }
+  input, textarea, select { font-size: 1rem !important; }
   ${TITLE_FONT_SIZES.map((size) => `[dir='auto'][style*='font-size: ${size}px'] { zoom: ${getMaxFontScale(size)}; }`).join('\n')}
+  [role='tab']:not(:has(> [dir] + [dir])) [dir='auto'] { zoom: 1.3; }
   [role='tab'] > [style*='material'] + [dir='auto'] { zoom: 1.2; }
   [dir='auto']:is([style*='material'], [role='img'] *, [aria-hidden] > *) { zoom: 1; }`;
 

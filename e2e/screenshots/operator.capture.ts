@@ -240,4 +240,10 @@ test('operator: look-up', async ({ openApp, capture, t }) => {
   await expect(page.getByRole('alert')).toBeHidden();
   await page.getByText('Baguette tradition').scrollIntoViewIfNeeded();
   await capture(page, 'lookup-order-closed');
+
+  await page.goto(`/order-lookup/${order.number}`);
+  await expect(page.getByText('Fournil Bastille')).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(t('core:offline'), { exact: true })).toBeVisible();
+  await capture(page, 'order-from-overview-offline');
 });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNoConnectionError } from '@/apis/errors';
 import type { PartnerDetail } from '@/apis/partners';
 import {
   Banner,
@@ -16,12 +15,12 @@ import {
   Screen,
 } from '@/components/core';
 import { SuspensionBanner } from '@/components/settings/SuspensionBanner';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { usePartner } from '@/hooks/usePartners';
 
 import { InvitationRow } from './InvitationRow';
 import { InviteSheet } from './InviteSheet';
-import { PartnerSummary } from './PartnerSummary';
+import { PartnerSummary, PartnerSummarySkeleton } from './PartnerSummary';
 import { StaffMemberRow } from './StaffMemberRow';
 import { SuspensionButton } from './SuspensionButton';
 import { useMissingSetup } from './useMissingSetup';
@@ -45,12 +44,19 @@ export function PartnerScreen({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation('admin');
   const query = usePartner(shopId);
   const { data: partner, refetch } = query;
-  const isOffline = !useIsOnline() || isNoConnectionError(query.error);
+  const isOffline = useIsOffline(query.error);
   const [isInviting, setIsInviting] = useState(false);
   const title = t('detail.title');
 
   if (!partner) {
-    return <QueryFallbackScreen glow query={query} header={<DetailHeader title={title} />} />;
+    return (
+      <QueryFallbackScreen
+        skeleton={<PartnerSummarySkeleton />}
+        glow
+        query={query}
+        header={<DetailHeader title={title} />}
+      />
+    );
   }
 
   const editButton = (

@@ -9,11 +9,13 @@ import {
   Divider,
   ImageTile,
   Row,
+  Skeleton,
+  SkeletonGroup,
   Text,
   useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
-import { sizes, spacing } from '@/constants';
+import { radii, sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLabels } from '@/hooks/useLabels';
 import { useLinks } from '@/hooks/useLinks';
@@ -23,6 +25,22 @@ import { getTradeIllustration } from '@/lib/trades';
 import { PartnerStatusBadge } from './PartnerCard';
 
 const MAP_HEIGHT = 120;
+
+export function PartnerSummarySkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <View style={styles.identity}>
+        <Skeleton width={sizes.tileLarge} height={sizes.tileLarge} radius={radii.tile} />
+        <View style={styles.titles}>
+          <Skeleton width="70%" />
+          <Skeleton width="45%" />
+        </View>
+      </View>
+      <Skeleton height={2 * MAP_HEIGHT} radius={radii.card} />
+      <Skeleton height={sizes.tileLarge} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
 
 export function PartnerSummary({ partner }: { partner: Partner }): ReactElement {
   const { t } = useTranslation(['admin', 'address']);

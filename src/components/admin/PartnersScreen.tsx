@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isNoConnectionError } from '@/apis/errors';
 import type { Partner } from '@/apis/partners';
 import {
   EmptyState,
@@ -19,7 +18,7 @@ import {
 } from '@/components/core';
 import { spacing } from '@/constants';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { usePartners } from '@/hooks/usePartners';
 import { getErrorMessage } from '@/lib/errorMessages';
 
@@ -47,7 +46,7 @@ export function PartnersScreen(): ReactElement {
   const query = useDebouncedValue(searchText.trim());
   const partnersQuery = usePartners({ query, status: status === 'all' ? undefined : status });
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = partnersQuery;
-  const isOffline = !useIsOnline() || isNoConnectionError(error);
+  const isOffline = useIsOffline(error);
   const partners = useMemo(() => data?.pages.flatMap(({ items }) => items) ?? [], [data]);
   const counts = data?.pages[0];
   const shopCount = counts && counts.activeCount + counts.suspendedCount;

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/core';
 import { colors, spacing } from '@/constants';
@@ -11,17 +11,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={retry} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: spacing.screen,
-    backgroundColor: colors.background,
-  },
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.screen },
 });

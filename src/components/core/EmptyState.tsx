@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IllustrationName, spacing, type Tone } from '@/constants';
+import { type IllustrationName, sizes, spacing, type Tone } from '@/constants';
 
 import type { LabelledAction } from './Banner';
+import { useIsTextLarge } from './breakpoints';
 import { Button } from './Button';
 import { RingedIllustration } from './Illustration';
 import { Text } from './Text';
@@ -23,9 +24,10 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
+  const ringSize = useIsTextLarge() ? sizes.heroRing : sizes.illustrationRing;
   return (
     <View style={styles.container}>
-      <RingedIllustration name={illustration} tone={tone} />
+      <RingedIllustration name={illustration} tone={tone} size={ringSize} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -11,11 +11,14 @@ interface QueryFallbackScreenProps {
   query: Pick<UseQueryResult, 'error' | 'refetch'>;
   header: ReactNode;
   glow?: boolean;
+  /** Replaces the default cards. */
+  skeleton?: ReactNode;
 }
 
 /** What a screen of cards shows while its query has no data: skeletons, or the error. */
 export function QueryFallbackScreen({
   query,
+  skeleton = <SkeletonCards />,
   ...screenProps
 }: QueryFallbackScreenProps): ReactElement {
   return (
@@ -23,7 +26,7 @@ export function QueryFallbackScreen({
       {query.error ? (
         <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />
       ) : (
-        <SkeletonCards />
+        skeleton
       )}
     </Screen>
   );

@@ -16,6 +16,8 @@ import { Touchable } from './Touchable';
 
 /** From this many segments, labels are smaller and counts sit on the corners, to fit 320 points. */
 const COMPACT_SEGMENT_COUNT = 4;
+/** Keeps every segment in view with large system text. */
+const MAX_LABEL_SCALE = 1.3;
 
 interface SegmentOption<Value> {
   value: Value;
@@ -38,7 +40,7 @@ function Indicator({ x, width }: LayoutRectangle): ReactElement {
   return <Animated.View style={[styles.indicator, position]} />;
 }
 
-/** Scrolls sideways when large system text makes the labels wider than the screen. */
+/** Scrolls sideways when the labels are still wider than the screen. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -79,12 +81,18 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={isCompact ? 'smallStrong' : 'label'}
                 color={option.value === value ? 'onAction' : 'secondary'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}
               </Text>
               {option.count ? (
                 <View style={[styles.count, isCompact && styles.cornerCount]}>
-                  <Text variant="smallStrong" color="onBright" maxFontSizeMultiplier={1.3} tabular>
+                  <Text
+                    variant="smallStrong"
+                    color="onBright"
+                    maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                    tabular
+                  >
                     {option.count}
                   </Text>
                 </View>

@@ -11,6 +11,7 @@ import {
 
 import { colors, MAX_FONT_SCALE, opacities, radii, sizes, spacing, typography } from '@/constants';
 
+import { useIsTextLarge } from './breakpoints';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -45,6 +46,7 @@ export function TextField({
   const { t } = useTranslation('core');
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const validIconColor = isFocused ? 'gold' : 'muted';
 
   return (
@@ -62,7 +64,7 @@ export function TextField({
           inputProps.editable === false && styles.readOnly,
         ]}
       >
-        {icon && (
+        {icon && !isTextLarge && (
           <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
             <Icon name={icon} color={error ? 'danger' : validIconColor} />
           </View>

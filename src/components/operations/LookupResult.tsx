@@ -8,16 +8,20 @@ import {
   ErrorState,
   OfflineBanner,
   Section,
-  SkeletonCards,
+  Skeleton,
+  SkeletonGroup,
 } from '@/components/core';
 import { OrderReceipt } from '@/components/orders/OrderReceipt';
 import { canTerminateOrder, TerminationSheet } from '@/components/orders/TerminationSheet';
+import { radii } from '@/constants';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOrderLookup } from '@/hooks/useOperations';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 import { EventHistory } from './EventHistory';
 import { LookupSummaryCard } from './LookupSummaryCard';
+
+const CARD_HEIGHT = 220;
 
 /** The content of a `Screen`. */
 export function LookupResult({ orderNumber }: { orderNumber: string }): ReactElement {
@@ -37,7 +41,13 @@ export function LookupResult({ orderNumber }: { orderNumber: string }): ReactEle
   }
   if (!data) {
     if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
-    return <SkeletonCards count={3} />;
+    return (
+      <SkeletonGroup>
+        <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+        <Skeleton width="30%" />
+        <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+      </SkeletonGroup>
+    );
   }
 
   const { order, events } = data;

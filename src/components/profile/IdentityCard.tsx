@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isNoConnectionError } from '@/apis/errors';
 import {
   Badge,
   Banner,
@@ -15,6 +14,7 @@ import {
   useIsTextLarge,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
+import { useIsOffline } from '@/hooks/useIsOnline';
 import { useMe } from '@/hooks/useMe';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { formatPhone } from '@/lib/phone';
@@ -23,6 +23,7 @@ import { formatPhone } from '@/lib/phone';
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation(['account', 'core']);
   const { data: user, error, dataUpdatedAt, refetch } = useMe();
+  const isOffline = useIsOffline(error);
   const isTextLarge = useIsTextLarge();
 
   if (!user && error) {
@@ -53,9 +54,7 @@ export function IdentityCard(): ReactElement {
 
   return (
     <>
-      {isNoConnectionError(error) && (
-        <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />
-      )}
+      {isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />}
       <Card style={styles.card}>
         {!isTextLarge && <RingedInitial name={user.firstName} size={sizes.tile} />}
         <View style={styles.text}>

@@ -14,7 +14,7 @@ export const errors = {
     empty_spreadsheet: 'This file has no products.',
     export_too_large: 'This period has too many sales for one file. Export it week by week.',
     forbidden: 'Your account is not allowed to do this.',
-    internal_error: 'The service has a problem. Try again in a moment.',
+    internal_error: 'Something failed on our side. Try again in a moment.',
     invalid_credentials: 'The email or the password is incorrect.',
     invalid_transition: 'This order has changed in the meantime.',
     last_operator: 'The only operator account cannot be deleted.',
