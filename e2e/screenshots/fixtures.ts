@@ -93,6 +93,8 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
       if (project.name === 'fr') {
         const viewport = page.viewportSize();
         await page.setViewportSize(NARROW_VIEWPORT);
+        // Sheets and segment indicators start to move only once the new layout is measured.
+        await page.waitForTimeout(SETTLE_TIME_MS);
         await savePicture(page, 'fr-320', name);
         await page.setViewportSize(viewport ?? NARROW_VIEWPORT);
       } else {

@@ -65,7 +65,7 @@ test('operator: partners', async ({ openApp, capture, t }) => {
 
   await answerRequests(page, PARTNERS_PATH, buildLargePartnerPage(partnerPage));
   await page.reload();
-  await expect(page.getByText(LONG_SHOP_NAME)).toBeVisible();
+  await expect(page.getByText(LONG_SHOP_NAME).first()).toBeVisible();
   await capture(page, 'partners-extremes');
 });
 
@@ -197,7 +197,7 @@ test('operator: overview', async ({ openApp, capture, t }) => {
 
   await answerRequests(page, OVERVIEW_PATH, buildLargeOverview(overview));
   await clickTab(page, t('operations:periods.month'));
-  await expect(page.getByText(LONG_SHOP_NAME)).toBeVisible();
+  await expect(page.getByText(LONG_SHOP_NAME).first()).toBeVisible();
   await capture(page, 'overview-extremes');
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type IllustrationName, sizes, spacing, type Tone } from '@/constants';
 
 import type { LabelledAction } from './Banner';
-import { useIsTextLarge } from './breakpoints';
+import { useIsScreenNarrow, useIsTextLarge } from './breakpoints';
 import { Button } from './Button';
 import { RingedIllustration } from './Illustration';
 import { Text } from './Text';
@@ -24,7 +24,9 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
-  const ringSize = useIsTextLarge() ? sizes.heroRing : sizes.illustrationRing;
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
+  const ringSize = isScreenNarrow || isTextLarge ? sizes.heroRing : sizes.illustrationRing;
   return (
     <View style={styles.container}>
       <RingedIllustration name={illustration} tone={tone} size={ringSize} />

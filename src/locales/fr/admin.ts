@@ -2,7 +2,7 @@ import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
   title: 'Partenaires',
-  subtitle: 'Les commerces et leurs équipes',
+  subtitle: 'Commerces et équipes',
   search: 'Nom ou adresse',
   add: 'Ajouter un commerce',
   filters: { all: 'Tous', active: 'Actifs', suspended: 'Suspendus' },

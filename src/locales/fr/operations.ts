@@ -27,7 +27,7 @@ export const operations: typeof english = {
   },
   reasons: {
     self_paused: 'En pause automatique',
-    stuck_order: 'Commande en cours depuis plus de 24\u00A0h',
+    stuck_order: 'Commande de plus de 24\u00A0h',
     high_expiry_rate: 'Trop de commandes expirées',
     board_offline: 'Ouvert, mais hors ligne',
     long_wait: 'Attente longue',
