@@ -24,11 +24,16 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-actions-sheet', () => ({
-  ...jest.requireActual('react-native-actions-sheet'),
-  __esModule: true,
-  default: require('./InstantActionSheet').InstantActionSheet,
-}));
+// An animated sheet unmounts on a timer, which moves its toast at an arbitrary point of a test.
+jest.mock('react-native-actions-sheet', () => {
+  const { createElement } = jest.requireActual('react');
+  const library = jest.requireActual('react-native-actions-sheet');
+  return {
+    ...library,
+    __esModule: true,
+    default: (props: object) => createElement(library.default, { ...props, animated: false }),
+  };
+});
 jest.mock('expo/fetch', () => ({ fetch: require('./fakeEventStream').fetchEventStream }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
