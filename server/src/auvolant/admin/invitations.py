@@ -10,15 +10,14 @@ from auvolant.admin.invitation_email import build_invitation_email
 from auvolant.admin.models import Invitation
 from auvolant.admin.schemas import AcceptInvitationRequest
 from auvolant.auth.codes import generate_code, hash_code, verify_code
-from auvolant.auth.passwords import hash_password
 from auvolant.auth.schemas import AuthResponse
-from auvolant.auth.service import build_auth_response
+from auvolant.auth.service import register_user
 from auvolant.context import ServerContext
 from auvolant.errors import ConflictError, InvalidFieldError, NotFoundError, ServiceUnavailableError
 from auvolant.shops.access import ShopNotFoundError
 from auvolant.shops.models import Shop
-from auvolant.users.models import Language, Role, User
-from auvolant.users.service import EmailTakenError, add_user, find_user_by_email
+from auvolant.users.models import Language, User
+from auvolant.users.service import EmailTakenError, find_user_by_email
 
 INVITATION_LIFETIME = timedelta(days=7)
 MAX_FAILED_ATTEMPT_COUNT = 5
@@ -150,19 +149,5 @@ async def accept_invitation(
         await session.commit()
         raise InvalidInvitationError
 
-    user = User(
-        role=Role.MERCHANT,
-        shop_id=invitation.shop_id,
-        last_name=request.last_name,
-        first_name=request.first_name,
-        phone=request.phone,
-        email=request.email,
-        password_hash=await hash_password(request.password, context.settings.password_hash_rounds),
-        language=language,
-        created_at=current_time,
-    )
-    await add_user(session, user)
     await session.delete(invitation)
-    response = await build_auth_response(session, context, user)
-    await session.commit()
-    return response
+    return await register_user(session, context, request, language, invitation.shop_id)

@@ -24,7 +24,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def sign_up(
     body: SignUpRequest, language: RequestLanguage, session: WriteSession, context: Context
 ) -> AuthResponse:
-    return await service.sign_up_customer(session, context, body, language)
+    return await service.register_user(session, context, body, language)
 
 
 @router.post(

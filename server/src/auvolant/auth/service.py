@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.auth.passwords import hash_password, verify_password_within_limit
@@ -21,11 +23,17 @@ async def build_auth_response(
     return AuthResponse(token=token, user=await get_user_response(session, user.id))
 
 
-async def sign_up_customer(
-    session: AsyncSession, context: ServerContext, request: SignUpRequest, language: Language
+async def register_user(
+    session: AsyncSession,
+    context: ServerContext,
+    request: SignUpRequest,
+    language: Language,
+    shop_id: UUID | None = None,
 ) -> AuthResponse:
+    """Create a customer, or a member of the staff of `shop_id`, and sign them in."""
     user = User(
-        role=Role.CUSTOMER,
+        role=Role.MERCHANT if shop_id else Role.CUSTOMER,
+        shop_id=shop_id,
         last_name=request.last_name,
         first_name=request.first_name,
         phone=request.phone,
