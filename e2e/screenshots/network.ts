@@ -55,3 +55,15 @@ export async function goOffline(page: Page): Promise<Restore> {
     await reportConnection(page, true);
   };
 }
+
+/** Passes the server's answers through `editBody`. */
+export function editResponses<Body>(
+  page: Page,
+  pathPattern: RegExp,
+  editBody: (body: Body) => Body,
+): Promise<Restore> {
+  return interceptRequests(page, pathPattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: editBody(await response.json()) });
+  });
+}
