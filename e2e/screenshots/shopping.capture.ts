@@ -5,16 +5,8 @@ import type { Shop } from '@/apis/shops';
 import type { Schemas } from '@/apis/types';
 
 import { callApi, createCustomer } from '../support/api';
-import {
-  BAKERY_NAME,
-  findControl,
-  loadSeededBakery,
-  LONG_ITEM_NAME,
-  LONG_SHOP_NAME,
-  pressButton,
-  scrollBy,
-  waitForText,
-} from './customerSupport';
+import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { BAKERY_NAME, loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME } from './customer';
 import { test } from './fixtures';
 import { editResponses, goOffline, holdRequests } from './network';
 

@@ -3,15 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Order, OrderPage } from '@/apis/orders';
 
 import { callApi, createCustomer } from '../support/api';
-import {
-  findControl,
-  loadSeededBakery,
-  LONG_ITEM_NAME,
-  LONG_SHOP_NAME,
-  pressButton,
-  scrollBy,
-  waitForText,
-} from './customerSupport';
+import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME } from './customer';
 import { test } from './fixtures';
 import { editResponses, goOffline, holdRequests } from './network';
 
