@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import type { Order } from '@/apis/orders';
 import type { Shop } from '@/apis/shops';
-import { OrderAgainButton } from '@/components/cart/OrderAgainButton';
-import { Banner, Card, ImageTile, Text } from '@/components/core';
-import { sizes, spacing } from '@/constants';
+import { ReplaceCartSheet } from '@/components/cart/ReplaceCartSheet';
+import { useOrderAgainPrompt } from '@/components/cart/useOrderAgainPrompt';
+import { Banner, Card, Icon, Text } from '@/components/core';
+import { colors, radii, sizes, spacing, textColors } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useActiveOrders, usePastOrders } from '@/hooks/useOrders';
 import { getItemCount, getTotalCents } from '@/lib/cart';
-import { getItemIllustration } from '@/lib/itemIllustration';
 import { useCartStore } from '@/store/cart';
 
 /** Leads back to an unfinished cart. */
@@ -31,6 +32,43 @@ export function CartBanner(): ReactElement | null {
   );
 }
 
+function OrderAgainCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('cart');
+  const { requestOrderAgain, isPending, sheetProps } = useOrderAgainPrompt(order);
+  const contents = order.lines
+    .map((line) => `${line.qty}\u00A0×\u00A0${line.nameSnapshot}`)
+    .join(', ');
+  const summary = `${order.shop.name} · ${contents}`;
+
+  return (
+    <>
+      <Card
+        tone="action"
+        aria-label={t('orderAgain')}
+        accessibilityHint={summary}
+        aria-busy={isPending}
+        onPress={requestOrderAgain}
+        style={styles.card}
+      >
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{t('orderAgain')}</Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {summary}
+          </Text>
+        </View>
+        <View aria-hidden style={styles.disc}>
+          {isPending ? (
+            <ActivityIndicator color={textColors.onAction} />
+          ) : (
+            <Icon name="replay" size={sizes.iconLarge} color="onAction" />
+          )}
+        </View>
+      </Card>
+      <ReplaceCartSheet {...sheetProps} />
+    </>
+  );
+}
+
 /** Offers the last collected order from a shop with no order in progress, preferably an open one. */
 export function LastOrderCard({ shops }: { shops: Shop[] }): ReactElement | null {
   const pastOrders = usePastOrders().data ?? [];
@@ -41,48 +79,23 @@ export function LastOrderCard({ shops }: { shops: Shop[] }): ReactElement | null
       status === 'handed_over' && findShop(shopId) && !activeShopIds.includes(shopId),
   );
   const order = orders.find(({ shopId }) => findShop(shopId)?.isOpen) ?? orders[0];
-  if (!order) return null;
-
-  return (
-    <Card tone="action" style={styles.card}>
-      <View style={styles.summary}>
-        <ImageTile
-          illustration={getItemIllustration(
-            order.lines[0]?.nameSnapshot ?? '',
-            '',
-            order.shop.category,
-          )}
-          size={sizes.tileSmall}
-        />
-        <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {order.shop.name}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {order.lines.map((line) => `${line.qty}\u00A0×\u00A0${line.nameSnapshot}`).join(', ')}
-          </Text>
-        </View>
-      </View>
-      <OrderAgainButton order={order} size="small" style={styles.button} />
-    </Card>
-  );
+  return order ? <OrderAgainCard order={order} /> : null;
 }
 
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    padding: spacing.md + spacing.xxs,
-  },
-  // The button moves to a line of its own when the summary would be narrower than this basis.
-  summary: {
-    flexDirection: 'row',
-    flexGrow: 100,
-    flexBasis: 170,
-    alignItems: 'center',
-    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.banner,
   },
   text: { flex: 1 },
-  button: { flexGrow: 1 },
+  disc: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.action,
+  },
 });

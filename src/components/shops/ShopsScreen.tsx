@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/context';
-import { ErrorState, Header, List, OfflineBanner, Screen, SkeletonCards } from '@/components/core';
+import { ErrorState, Header, List, OfflineBanner, Screen } from '@/components/core';
 import { ActiveOrderBanner } from '@/components/orders/ActiveOrderBanner';
 import { spacing } from '@/constants';
 import { useDevicePosition } from '@/hooks/useDevicePosition';
@@ -19,6 +19,7 @@ import { ShopFilterBar } from './ShopFilterBar';
 import { CartBanner, LastOrderCard } from './ShoppingShortcuts';
 import { ShopsEmptyState } from './ShopsEmptyState';
 import { ShopsMap } from './ShopsMap';
+import { ShopsSkeleton } from './ShopsSkeleton';
 import { type ShopView, ShopViewSwitch } from './ShopViewSwitch';
 
 const SHOP_CARD_HEIGHT = 114;
@@ -57,7 +58,7 @@ export function ShopsScreen(): ReactElement {
         {error ? (
           <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
         ) : (
-          <SkeletonCards count={5} />
+          <ShopsSkeleton />
         )}
       </Screen>
     );
