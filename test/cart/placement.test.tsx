@@ -119,6 +119,18 @@ test('says why the cart is empty when its only item is unavailable', async () =>
   expect(screen.getByText('• Pain de campagne: no longer available, removed')).toBeOnTheScreen();
 });
 
+test("hides a card's refusal once the customer chooses to pay at the car", async () => {
+  mockApi('POST /orders', buildErrorResponse(402, 'payment_timeout'));
+  await renderCart();
+  choose('Pay now by card');
+  await pressPlaceOrder();
+  await screen.findByText('Your order was not placed');
+
+  choose('Pay at the car');
+
+  expect(screen.queryByText('Your order was not placed')).not.toBeOnTheScreen();
+});
+
 test.each([
   [
     /insufficient funds/,

@@ -93,6 +93,9 @@ export function CheckoutForm({
   const { data: shop, error: shopError } = useShop(cartShop.id);
   const { request } = checkout;
   const isShopGone = isApiError(shopError, 'not_found');
+  const isCardErrorObsolete =
+    request.paymentMethod === 'pay_at_car' &&
+    isApiError(placement.error, 'payment_declined', 'payment_timeout');
   const closedShop = shop?.isOpen === false && !isShopGone ? shop : null;
 
   // With large text, the total and the caption would leave too little room above the footer.
@@ -112,7 +115,7 @@ export function CheckoutForm({
       {closedShop ? (
         <ClosedShopBanner shop={closedShop} />
       ) : (
-        <PlacementError error={placement.error} />
+        !isCardErrorObsolete && <PlacementError error={placement.error} />
       )}
       {!isTextLarge && total}
       <Button
