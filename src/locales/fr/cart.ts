@@ -5,7 +5,7 @@ export const cart: typeof english = {
   viewCart_one: 'Panier · {{count}} article',
   viewCart_other: 'Panier · {{count}} articles',
   addItems: 'Ajouter des produits',
-  orderAgain: 'Recommander',
+  orderAgain: 'Commander à nouveau',
   total: 'Total',
   noFees: 'Prix boutique, sans frais',
   placeOrder: 'Commander avec obligation de paiement',
@@ -56,7 +56,7 @@ export const cart: typeof english = {
     cardMinimum: 'À partir de {{amount}}',
     payAtCar: 'Payer à la voiture',
     payAtCarDetail: 'Espèces ou carte',
-    carQuestion: 'Précisez comment, pour éviter un aller-retour.',
+    carQuestion: 'Carte ou espèces\u00A0? On prévoit le nécessaire.',
     card: 'Carte',
     cash: 'Espèces',
     banknoteQuestion: 'Besoin de monnaie\u00A0? Indiquez votre billet.',
@@ -89,7 +89,7 @@ export const cart: typeof english = {
     chooseAgain: 'Choisissez une autre heure.',
   },
   missingItems: {
-    label: 'Accepter les manquants',
+    label: 'Accepter une commande incomplète',
     description: 'S’il manque un produit, vous ne payez que le reste.',
   },
   earlierOrder: {

@@ -47,7 +47,7 @@ export const orders: typeof english = {
   },
   myOrders: {
     title: 'Mes commandes',
-    subtitle: 'Les commandes en cours d’abord',
+    subtitle: 'En cours et passées',
     active: 'En cours',
     past: 'Commandes passées',
     track: 'Suivre',

@@ -36,7 +36,7 @@ export const tracking: typeof english = {
     },
     refused: {
       title: 'Commande refusée',
-      message: 'Motif du commerçant\u00A0: «\u00A0{{reason}}\u00A0»',
+      message: 'Motif\u00A0: «\u00A0{{reason}}\u00A0»',
     },
     cancelled: { title: 'Commande annulée', message: 'Vous l’avez annulée. Vous ne devez rien.' },
     expired: {
@@ -53,7 +53,7 @@ export const tracking: typeof english = {
     },
     collected_inside: {
       title: 'Retirée en boutique',
-      message: 'Vous l’avez récupérée au comptoir. À bientôt\u00A0!',
+      message: 'Vous l’avez récupérée au comptoir. À\u00A0bientôt\u00A0!',
     },
   },
   countdown: {
@@ -127,7 +127,7 @@ export const tracking: typeof english = {
     enabledHint: 'Appuyez une fois votre véhicule à l’arrêt',
     disabledHint: 'Disponible dès que la commande est prête',
     title: 'Aidez-nous à vous repérer',
-    subtitle: 'Votre commande sera apportée à ce véhicule.',
+    subtitle: 'On vous rejoint à ce véhicule.',
     vehicleNeeded: 'Indiquez la plaque et la couleur de votre véhicule.',
     changeVehicle: 'Changer',
     changeVehicleLabel: 'Changer le véhicule {{plate}}',
@@ -139,7 +139,7 @@ export const tracking: typeof english = {
     suggestions: {
       inFront: 'Juste devant',
       acrossStreet: 'En face',
-      hazardLights: 'En warnings',
+      hazardLights: 'Warnings allumés',
     },
     none: 'Emplacement non précisé',
     add: 'Ajouter',
