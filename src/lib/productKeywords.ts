@@ -5,7 +5,7 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   'baguette-bread': 'baguette, ficelle, flute, tradition',
   bread: 'pain, miche, tourte de seigle, brioche, biscotte, bread, loaf',
   croissant:
-    'croissant, viennoiserie, pain au chocolat, pain aux raisins, pain suisse, chocolatine, chausson',
+    'croissant, viennoiserie, pain au chocolat, pain aux raisins, pain suisse, chocolatine, chausson, chouquette',
   flatbread: 'fougasse, focaccia, pita, tortilla, wrap',
   pretzel: 'bretzel, palmier, torsade, pretzel',
   pancakes: 'crepe, blini, pancake',
@@ -17,12 +17,12 @@ export const PRODUCT_KEYWORDS: Partial<Record<IllustrationName, string>> = {
   shortcake:
     'patisserie, fraisier, millefeuille, mille feuille, opera, tiramisu, cheesecake, dessert, pastry',
   'birthday-cake': 'gateau, entremets, buche, foret noire, cake',
-  cupcake:
-    'eclair, chou, chouquette, religieuse, muffin, madeleine, financier, cannele, canele, cupcake',
+  cupcake: 'eclair, chou, religieuse, muffin, madeleine, financier, cannele, canele, cupcake',
   doughnut: 'beignet, paris brest, donut, doughnut',
   cookie: 'cookie, biscuit, sable, macaron, palet, cracker',
   custard: 'flan, creme brulee, creme caramel, baba, custard',
-  'chocolate-bar': 'chocolat, cacao, brownie, praline, pate a tartiner, chocolate',
+  'chocolate-bar':
+    'chocolat, eclair au chocolat, cacao, brownie, praline, pate a tartiner, chocolate',
   candy: 'bonbon, confiserie, caramel, nougat, guimauve, sucre, candy, sugar',
   'ice-cream': 'glace, sorbet, creme glacee, ice cream',
   'honey-pot': 'miel, honey',

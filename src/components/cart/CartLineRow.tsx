@@ -9,6 +9,7 @@ import {
   Stepper,
   Text,
   Touchable,
+  useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
 import { sizes, spacing } from '@/constants';
@@ -31,6 +32,8 @@ export const CartLineRow = memo(function CartLineRow({
   const { t } = useTranslation('cart');
   const { formatMoney } = useFormatters();
   const isTextLarge = useIsTextLarge();
+  // Stacked, the price and the stepper share a line under the name.
+  const isStacked = useIsScreenNarrow() || isTextLarge;
   // Null while the note's sheet is closed.
   const [typedNote, setTypedNote] = useState<string | null>(null);
 
@@ -40,12 +43,18 @@ export const CartLineRow = memo(function CartLineRow({
     setTypedNote(null);
   }
 
+  const price = (
+    <Text variant="price" color="gold">
+      {formatMoney(line.unitPriceCents * line.qty)}
+    </Text>
+  );
+
   return (
     <View style={styles.row}>
       <Touchable
         scaleOnPress={false}
         onPress={() => setTypedNote(line.note)}
-        style={[styles.summary, isTextLarge && styles.fullWidth]}
+        style={[styles.summary, isStacked && styles.fullWidth]}
       >
         <ImageTile
           illustration={getItemIllustration(line.name, line.categoryName, trade)}
@@ -57,11 +66,10 @@ export const CartLineRow = memo(function CartLineRow({
           <Text variant="caption" color={line.note ? 'muted' : 'action'}>
             {line.note ? t('note.quoted', { note: line.note }) : t('note.add')}
           </Text>
-          <Text variant="price" color="gold">
-            {formatMoney(line.unitPriceCents * line.qty)}
-          </Text>
+          {!isStacked && price}
         </View>
       </Touchable>
+      {isStacked && price}
       <Stepper
         name={line.name}
         value={line.qty}
@@ -90,14 +98,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  // The stepper moves to a line of its own when the summary would be narrower than this basis.
   summary: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

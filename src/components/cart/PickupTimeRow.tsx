@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Chip, OptionCard, Row, Section, Sheet, Text } from '@/components/core';
+import {
+  Chip,
+  OptionCard,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -20,6 +29,8 @@ function PickupTimeOptions({ shop, pickupTime, onSelect }: PickupTimeOptionsProp
   const { t } = useTranslation(['cart', 'shops']);
   const { formatTime } = useFormatters();
   const pickupTimes = getPickupTimes(shop, useCurrentTime(60_000));
+  const regularColumnCount = useIsScreenNarrow() ? 3 : 4;
+  const columnCount = useIsTextLarge() ? 2 : regularColumnCount;
 
   return (
     <>
@@ -34,7 +45,7 @@ function PickupTimeOptions({ shop, pickupTime, onSelect }: PickupTimeOptionsProp
         {pickupTimes.length === 0 && <Text color="secondary">{t('pickup.noLaterTime')}</Text>}
         <View style={styles.grid}>
           {pickupTimes.map((time) => (
-            <View key={time} style={styles.cell}>
+            <View key={time} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
               <Chip
                 label={formatTime(time, shop.timeZone)}
                 selected={time === pickupTime}
@@ -92,5 +103,5 @@ export function PickupTimeRow({ shop }: { shop: Shop }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { minWidth: '25%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -101,6 +101,8 @@ export function MyOrdersScreen(): ReactElement {
         />
       )}
       <List
+        // The list sizes its pool of rows from its first data, which may be the active orders alone.
+        key={pastOrders.data ? 'all' : 'active'}
         data={rows}
         keyExtractor={({ order }) => order.id}
         renderItem={({ item: { order, section } }) => (

@@ -75,8 +75,15 @@ export const OrderSummaryCard = memo(function OrderSummaryCard({
       </Touchable>
       {!order.isActive && (
         <View style={[styles.actions, styles.pastActions]}>
-          <OrderStatusBadge order={order} />
-          <OrderAgainButton order={order} variant="secondary" size="small" icon="replay" />
+          <View style={styles.pastStatus}>
+            <OrderStatusBadge order={order} />
+          </View>
+          <OrderAgainButton
+            order={order}
+            variant="secondary"
+            size="small"
+            style={styles.orderAgain}
+          />
         </View>
       )}
     </Card>
@@ -96,5 +103,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   pastActions: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  // The button keeps its width beside the badge, and fills a line of its own when it wraps.
+  pastStatus: { flexGrow: 100, alignItems: 'flex-start' },
+  orderAgain: { flexGrow: 1 },
   trackLink: { flexDirection: 'row', alignItems: 'center' },
 });

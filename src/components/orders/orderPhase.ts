@@ -26,5 +26,5 @@ export const PHASE_APPEARANCES: Record<OrderPhase, PhaseAppearance> = {
   expired: { tone: 'danger', icon: 'timer-off', illustration: 'alarm-clock' },
   cannot_fulfil: { tone: 'danger', icon: 'remove-shopping-cart', illustration: 'construction' },
   no_show: { tone: 'neutral', icon: 'person-off', illustration: 'hourglass-done' },
-  collected_inside: { tone: 'success', icon: 'storefront', illustration: 'convenience-store' },
+  collected_inside: { tone: 'success', icon: 'storefront', illustration: 'shopping-bags' },
 };

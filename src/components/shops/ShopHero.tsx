@@ -11,6 +11,7 @@ import {
   ImageTile,
   Text,
   Touchable,
+  useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
 import { sizes, spacing } from '@/constants';
@@ -21,6 +22,8 @@ import { getTradeIllustration } from '@/lib/trades';
 import { ShopHoursSheet } from './ShopHoursSheet';
 
 const PICTURE_SIZE = 88;
+/** A longer name would take more than two lines as a title. */
+const MAX_TITLE_LENGTH = 28;
 
 export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('shops');
@@ -29,17 +32,18 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   const [areHoursVisible, setAreHoursVisible] = useState(false);
   const illustration = getTradeIllustration(shop.category);
   const isTextLarge = useIsTextLarge();
+  const pictureSize = useIsScreenNarrow() ? sizes.tile : PICTURE_SIZE;
   const picture = shop.coverPhotoUrl ? (
-    <ImageTile illustration={illustration} photoUrl={shop.coverPhotoUrl} size={PICTURE_SIZE} />
+    <ImageTile illustration={illustration} photoUrl={shop.coverPhotoUrl} size={pictureSize} />
   ) : (
-    <Illustration name={illustration} size={PICTURE_SIZE} />
+    <Illustration name={illustration} size={pictureSize} />
   );
 
   return (
     <View>
       <View style={styles.identity}>
         <View style={styles.text}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={shop.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
             {shop.name}
           </Text>
           <Text variant="caption" color="secondary">

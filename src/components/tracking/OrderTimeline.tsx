@@ -73,9 +73,12 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
             style={isHorizontal ? styles.column : styles.row}
           >
             {isHorizontal && index > 0 && <Connector isFilled={step.state !== 'upcoming'} />}
+            {!isHorizontal && index > 0 && (
+              <View style={[styles.rowConnector, step.state !== 'upcoming' && styles.filled]} />
+            )}
             <StepMarker {...step} />
             <Text
-              variant="smallStrong"
+              variant={isHorizontal ? 'smallStrong' : 'label'}
               color={step.state === 'upcoming' ? 'muted' : 'primary'}
               style={isHorizontal ? styles.columnLabel : styles.rowLabel}
             >
@@ -99,6 +102,15 @@ const styles = StyleSheet.create({
   columnLabel: { marginTop: spacing.sm, textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowLabel: { flex: 1 },
+  rowConnector: {
+    position: 'absolute',
+    bottom: '100%',
+    left: (sizes.timelineMarker - sizes.borderThick) / 2,
+    width: sizes.borderThick,
+    height: spacing.md,
+    backgroundColor: colors.control,
+  },
+  filled: { backgroundColor: colors.success },
   marker: {
     width: sizes.timelineMarker,
     height: sizes.timelineMarker,
