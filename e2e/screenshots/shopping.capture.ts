@@ -34,7 +34,7 @@ function enlargeShopList({ items }: Schemas['ShopListResponse']): Schemas['ShopL
   const copies = Array.from({ length: ROW_COUNT }, (_, index) => ({
     ...items[index % items.length]!,
     id: `copy-${index}`,
-    lat: 49,
+    name: `Commerce ${index + 1}`,
   }));
   const bakery = items.find(({ name }) => name === BAKERY_NAME)!;
   return { items: [{ ...bakery, name: LONG_SHOP_NAME }, ...copies] };
@@ -133,6 +133,7 @@ test('shop detail', async ({ openApp, capture, t }) => {
   await capture(page, 'shop-detail');
 
   await findControl(page, 'radio', 'Déjeuner').click();
+  await expect(page.getByRole('heading', { name: BAKERY_NAME })).toHaveCount(2);
   await capture(page, 'shop-detail-scrolled');
 
   await pressButton(page, 'Quiche lorraine,');

@@ -140,7 +140,7 @@ test('tracking to another ending', async ({ openApp, capture, t }) => {
 test('orders before they load', async ({ openApp, capture, t }) => {
   const customer = await createCustomer();
   const { placeOrder, postAction } = await loadSeededBakery(customer);
-  const page = await openApp({ account: customer, path: '/orders', permissions: [] });
+  const page = await openApp({ account: customer, path: '/orders' });
   await waitForText(page, t('orders:myOrders.emptyTitle'));
   await capture(page, 'my-orders-empty');
 
@@ -153,7 +153,8 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await waitForText(page, t('core:retry'));
   await capture(page, 'my-orders-error');
 
-  await postAction(await placeOrder(), 'cancel', undefined, customer);
+  const pastOrder = await placeOrder();
+  await postAction(pastOrder, 'cancel', undefined, customer);
   const order = await placeOrder({ ...PAY_AT_CAR, carPaymentMethod: 'cash', tenderedCents: 2000 });
   await postAction(order, 'accept');
   await postAction(order, 'ready');
@@ -168,7 +169,7 @@ test('orders before they load', async ({ openApp, capture, t }) => {
 
   await goOnline();
   await holdRequests(page, ORDER_PATH);
-  await page.goto(`/order/${order.id}`);
+  await page.goto(`/order/${pastOrder.id}`);
   await waitForText(page, t('tracking:title'));
   await capture(page, 'tracking-loading');
 
@@ -177,7 +178,8 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await capture(page, 'tracking-error');
 
   await editResponses(page, ORDER_PATH, lengthenNames);
-  await pressButton(page, t('core:retry'));
+  await page.context().clearPermissions();
+  await page.goto(`/order/${order.id}`);
   await pressButton(page, t('tracking:arrival.open'));
   await capture(page, 'tracking-arrival-sheet-no-vehicle');
 
