@@ -11,8 +11,8 @@ test.each<[Partial<Shop>, string]>([
   [{ nextChangeAt: '2027-01-12T18:30:00Z' }, 'Open: Until 19:30'],
   [{ nextChangeAt: null }, 'Open: 24 hours'],
   [{ ...closed, nextChangeAt: '2027-01-12T14:30:00Z' }, 'Closed: Opens at 15:30'],
-  [{ ...closed, nextChangeAt: '2027-01-13T06:00:00Z' }, 'Closed: Opens tomorrow 07:00'],
-  [{ ...closed, nextChangeAt: '2027-01-15T06:00:00Z' }, 'Closed: Opens Friday 07:00'],
+  [{ ...closed, nextChangeAt: '2027-01-13T06:00:00Z' }, 'Closed: Opens tomorrow at 07:00'],
+  [{ ...closed, nextChangeAt: '2027-01-15T06:00:00Z' }, 'Closed: Opens Friday at 07:00'],
   [{ ...closed, nextChangeAt: '2027-01-26T06:00:00Z' }, 'Closed: Opens on 26 Jan'],
   [
     { ...closed, nextChangeAt: '2027-01-12T14:30:00Z', timeZone: 'Indian/Reunion' },

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Button, Footer } from '@/components/core';
+import { Button, Footer, useIsTextLarge } from '@/components/core';
 import { durations } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getItemCount, getTotalCents } from '@/lib/cart';
@@ -25,6 +25,7 @@ export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
     state.shop?.id === shopId ? getItemCount(state.lines) : 0,
   );
   const totalCents = useCartStore((state) => getTotalCents(state.lines));
+  const isTextLarge = useIsTextLarge();
   const scale = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -40,7 +41,7 @@ export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
       <Footer>
         <Animated.View aria-live="polite" style={pulse}>
           <Button
-            label={t('viewCart', { count: itemCount })}
+            label={isTextLarge ? t('title') : t('viewCart', { count: itemCount })}
             trailingText={formatMoney(totalCents)}
             onPress={() => router.navigate('/cart')}
           />

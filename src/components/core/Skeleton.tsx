@@ -65,12 +65,15 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps): ReactEle
 interface SkeletonCardsProps {
   count?: number;
   style?: StyleProp<ViewStyle>;
+  /** Blocks above the cards, which pulse with them. */
+  header?: ReactNode;
 }
 
 /** The loading layout of a list of cards that have a picture and three lines. */
-export function SkeletonCards({ count = 4, style }: SkeletonCardsProps): ReactElement {
+export function SkeletonCards({ count = 4, style, header }: SkeletonCardsProps): ReactElement {
   return (
     <SkeletonGroup style={style}>
+      {header}
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton width={sizes.tileLarge} height={sizes.tileLarge} radius={radii.tile} />

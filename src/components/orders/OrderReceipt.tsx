@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Card, Divider, ImageTile, Text } from '@/components/core';
+import { Card, Divider, ImageTile, Text, useIsTextLarge } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getItemIllustration } from '@/lib/itemIllustration';
@@ -20,15 +20,18 @@ interface OrderReceiptProps {
 export function OrderReceipt({ order, children }: OrderReceiptProps): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card>
       {order.lines.map((line) => (
         <View key={line.id} accessible style={styles.row}>
-          <ImageTile
-            illustration={getItemIllustration(line.nameSnapshot, '', order.shop.category)}
-            size={sizes.tileSmall}
-          />
+          {!isTextLarge && (
+            <ImageTile
+              illustration={getItemIllustration(line.nameSnapshot, '', order.shop.category)}
+              size={sizes.tileSmall}
+            />
+          )}
           <OrderLineText line={line} />
           <Text variant="label" color="secondary" tabular>
             {formatMoney(line.unitPriceCents * line.acceptedQty)}

@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   prices: { flexDirection: 'row', gap: spacing.sm },
   banner: { marginTop: spacing.md },

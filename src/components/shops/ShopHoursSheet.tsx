@@ -88,6 +88,6 @@ export function ShopHoursSheet({ shop, visible, onClose }: ShopHoursSheetProps):
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', gap: spacing.md },
-  intervals: { flex: 1 },
+  day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  intervals: { flexGrow: 1 },
 });

@@ -8,20 +8,19 @@ const CHIP_WIDTHS = ['20%', '30%', '35%'] as const;
 
 /** The loading layout of Shops: the search field, the filters and the cards. */
 export function ShopsSkeleton(): ReactElement {
-  return (
-    <View style={styles.container}>
+  const filterBar = (
+    <>
       <Skeleton height={sizes.input} radius={radii.input} />
       <View style={styles.chips}>
         {CHIP_WIDTHS.map((width) => (
           <Skeleton key={width} width={width} height={sizes.touchTarget} radius={radii.pill} />
         ))}
       </View>
-      <SkeletonCards count={5} />
-    </View>
+    </>
   );
+  return <SkeletonCards header={filterBar} />;
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@/apis/orders';
-import { DetailHeader, IconButton } from '@/components/core';
+import { DetailHeader, IconButton, useIsTextLarge } from '@/components/core';
 import { getOrderPhase } from '@/components/orders/orderPhase';
 import { useLinks } from '@/hooks/useLinks';
 import { getStoppingPoint } from '@/lib/geo';
@@ -13,12 +13,14 @@ export function TrackingHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('tracking');
   const { callPhone, openDirections } = useLinks();
   const shareSummary = useShareSummary(order);
+  const isTextLarge = useIsTextLarge();
   const { name, phone } = order.shop;
 
   return (
     <DetailHeader
       title={name}
-      subtitle={t('subtitle', { number: order.number })}
+      titleLineCount={isTextLarge ? 1 : 2}
+      subtitle={isTextLarge ? order.number : t('subtitle', { number: order.number })}
       trailing={
         <>
           {!order.isActive && (

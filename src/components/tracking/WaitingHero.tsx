@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Order } from '@/apis/orders';
-import { Card, Divider, RingedIllustration, Text } from '@/components/core';
+import { Card, Divider, RingedIllustration, Text, useIsTextLarge } from '@/components/core';
 import { durations, sizes, spacing, tones } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
@@ -31,6 +31,7 @@ export function WaitingHero({ order }: { order: Order }): ReactElement {
   const { title, message } = useHeroText(order);
   const promisedTime = getPromisedTime(order);
   const tone = promisedTime === null ? 'gold' : 'success';
+  const isTextLarge = useIsTextLarge();
   useKeepAwake();
 
   return (
@@ -59,14 +60,16 @@ export function WaitingHero({ order }: { order: Order }): ReactElement {
         entering={FadeInDown.duration(durations.normal)}
         style={styles.answer}
       >
-        <View>
-          <PulseRing tone={tone} />
-          <RingedIllustration
-            name={promisedTime === null ? 'bell' : 'shopping-bags'}
-            tone={tone}
-            size={sizes.tile}
-          />
-        </View>
+        {!isTextLarge && (
+          <View>
+            <PulseRing tone={tone} />
+            <RingedIllustration
+              name={promisedTime === null ? 'bell' : 'shopping-bags'}
+              tone={tone}
+              size={sizes.tile}
+            />
+          </View>
+        )}
         <View style={styles.answerText}>
           <Text role="heading" variant="heading" color={tones[tone].text}>
             {title}

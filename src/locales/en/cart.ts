@@ -51,7 +51,7 @@ export const cart = {
     cardMinimum: 'From {{amount}}',
     payAtCar: 'Pay at the car',
     payAtCarDetail: 'Cash or card',
-    carQuestion: 'Say how, and staff come out just once.',
+    carQuestion: 'Card or cash? Staff will come prepared.',
     card: 'Card',
     cash: 'Cash',
     banknoteQuestion: 'Need change? Say which note you will pay with.',

@@ -139,7 +139,7 @@ export const tracking: typeof english = {
     suggestions: {
       inFront: 'Juste devant',
       acrossStreet: 'En face',
-      hazardLights: 'Warnings allumés',
+      hazardLights: 'Warnings',
     },
     none: 'Emplacement non précisé',
     add: 'Ajouter',
