@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Order } from '@/apis/orders';
 import { buildOrder, buildOrderLine, getTimeFromNow } from '@test/factories/order';
@@ -6,7 +6,7 @@ import { waitForRequestBody } from '@test/support/controls';
 import { pressButton } from '@test/support/forms';
 import { mockApi, NO_CONNECTION } from '@test/support/mockApi';
 
-import { mockOrderChange, renderBoard, renderOrderCard } from './renderBoard';
+import { mockOrderChange, pollBoard, renderBoard, renderOrderCard } from './renderBoard';
 
 const HANDOVER_ROUTE = 'POST /orders/order-1/handover';
 
@@ -70,6 +70,18 @@ describe('handover', () => {
     await renderOrderCard(buildArrivedOrder({ paymentMethod: 'card_in_app' }));
 
     await pressButton('Handed over');
+
+    expect(await screen.findByText('Handed over to Camille')).toBeOnTheScreen();
+  });
+
+  test('is confirmed even if the card leaves the board before the response', async () => {
+    let sendResponse = (_order: Order) => {};
+    mockApi(HANDOVER_ROUTE, () => new Promise((resolve) => (sendResponse = resolve)));
+    await renderOrderCard(buildArrivedOrder({ paymentMethod: 'card_in_app' }));
+    await pressButton('Handed over');
+    await pollBoard([]);
+
+    await act(async () => sendResponse(buildOrder({ status: 'handed_over' })));
 
     expect(await screen.findByText('Handed over to Camille')).toBeOnTheScreen();
   });

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Order } from '@/apis/orders';
+import { type Order, postOrderAction } from '@/apis/orders';
 import { Button, ColourSwatch, Icon, NumberPlate, Text } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
-import { useOrderAction } from '@/hooks/useOrderActions';
+import { useOrderMutation } from '@/hooks/useOrderActions';
 import { needsAgeCheck } from './boardRules';
 
 import { ArrivalAnswers } from './ArrivalAnswers';
@@ -57,11 +57,16 @@ function WaitingVehicle({ order }: { order: Order }): ReactElement {
 
 export function OutsideContent({ order, actions }: OrderCardProps): ReactElement {
   const { t } = useTranslation('board');
-  const handover = useOrderAction(order.id, 'handover');
+  // Not a callback of `mutate`, which is dropped if the live event removes this card first.
+  const handover = useOrderMutation<void>(async () => {
+    const handedOverOrder = await postOrderAction(order.id, 'handover', {});
+    actions.confirmHandover(handedOverOrder);
+    return handedOverOrder;
+  });
 
   function handOverOrder(): void {
     if (order.paymentMethod === 'pay_at_car') actions.openSheet('handover', order);
-    else handover.mutate({}, { onSuccess: actions.confirmHandover });
+    else handover.mutate();
   }
 
   const waitTime = (
