@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Badge, Icon, IconButton, type IconName, RingedInitial, Text } from '@/components/core';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  type IconName,
+  RingedInitial,
+  Text,
+  useIsTextLarge,
+} from '@/components/core';
 import { spacing, type TextColor } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLinks } from '@/hooks/useLinks';
@@ -25,10 +33,11 @@ interface CardHeaderProps {
 
 export function CardHeader({ order, badge, trailing }: CardHeaderProps): ReactElement {
   const { isNarrow } = useBoardLayout();
+  const isTextLarge = useIsTextLarge();
   return (
     <CardRow>
       <View accessible style={styles.identity}>
-        {!isNarrow && <RingedInitial name={order.customer.firstName} />}
+        {!isNarrow && !isTextLarge && <RingedInitial name={order.customer.firstName} />}
         <View style={styles.text}>
           <CardRow>
             <Text variant="bodyStrong" style={styles.name}>

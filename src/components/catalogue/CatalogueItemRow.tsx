@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/apis/catalogue';
-import { Badge, IconButton, ImageTile, Switch, Text, Touchable } from '@/components/core';
+import {
+  Badge,
+  IconButton,
+  ImageTile,
+  Switch,
+  Text,
+  Touchable,
+  useIsTextLarge,
+} from '@/components/core';
 import { colors, opacities, sizes, spacing } from '@/constants';
 import { useSetAvailability } from '@/hooks/useCatalogueEdits';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -26,6 +34,7 @@ export const CatalogueItemRow = memo(function CatalogueItemRow({
   const { t } = useTranslation('catalogue');
   const { formatMoney } = useFormatters();
   const setAvailability = useSetAvailability();
+  const isTextLarge = useIsTextLarge();
   const { name, available } = item;
   const price = formatMoney(item.priceCents);
   const unavailableLabel = item.soldOutUntil ? t('soldOutToday') : t('unavailable');
@@ -39,12 +48,14 @@ export const CatalogueItemRow = memo(function CatalogueItemRow({
         onPress={() => router.push(`/item/${item.id}`)}
         style={styles.summary}
       >
-        <ImageTile
-          size={sizes.tileSmall}
-          illustration={getItemIllustration(name, categoryName, trade)}
-          photoUrl={item.photoUrl}
-          style={!available && styles.unavailableTile}
-        />
+        {!isTextLarge && (
+          <ImageTile
+            size={sizes.tileSmall}
+            illustration={getItemIllustration(name, categoryName, trade)}
+            photoUrl={item.photoUrl}
+            style={!available && styles.unavailableTile}
+          />
+        )}
         <View style={styles.text}>
           <Text variant="bodyStrong" color={available ? 'primary' : 'muted'} numberOfLines={3}>
             {name}

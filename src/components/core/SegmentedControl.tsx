@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import {
   type LayoutRectangle,
   ScrollView,
@@ -11,6 +11,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { colors, durations, radii, sizes, spacing } from '@/constants';
 
+import { useIsTextLarge } from './breakpoints';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -49,11 +50,20 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
-  const isCompact = options.length >= COMPACT_SEGMENT_COUNT;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = !isTextLarge && options.length >= COMPACT_SEGMENT_COUNT;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (!isTextLarge || !selectedLayout) return;
+    // The margin shows that there is a segment before the selected one.
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedLayout.x - sizes.touchTarget, 0) });
+  }, [isTextLarge, selectedLayout]);
 
   return (
     <View style={style}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Sales } from '@/apis/sales';
-import { ImageTile, Row, RowGroup, Text } from '@/components/core';
+import { ImageTile, Row, RowGroup, Text, useIsTextLarge } from '@/components/core';
 import { sizes } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShops';
@@ -12,6 +12,7 @@ import { getItemIllustration } from '@/lib/itemIllustration';
 export function BestSellers({ sales }: { sales: Sales }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const trade = useShop(useStaffShopId()).data?.category ?? '';
 
   return (
@@ -24,10 +25,13 @@ export function BestSellers({ sales }: { sales: Sales }): ReactElement {
           leading={
             <ImageTile illustration={getItemIllustration(name, '', trade)} size={sizes.tileSmall} />
           }
+          value={isTextLarge ? formatMoney(totalCents) : undefined}
           trailing={
-            <Text variant="price" color="gold">
-              {formatMoney(totalCents)}
-            </Text>
+            !isTextLarge && (
+              <Text variant="price" color="gold">
+                {formatMoney(totalCents)}
+              </Text>
+            )
           }
         />
       ))}

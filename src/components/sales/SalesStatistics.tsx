@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Sales } from '@/apis/sales';
 import { StatTile } from '@/components/core';
@@ -13,6 +13,7 @@ const MIN_TILE_WIDTH = 104;
 export function SalesStatistics({ sales }: { sales: Sales }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatDuration, formatMoney, formatNumber } = useFormatters();
+  const tileStyle = { minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
   const waitSeconds = sales.medianWaitSeconds;
 
   return (
@@ -21,20 +22,20 @@ export function SalesStatistics({ sales }: { sales: Sales }): ReactElement {
         icon="receipt-long"
         label={t('statistics.orders')}
         value={formatNumber(sales.orderCount)}
-        style={styles.tile}
+        style={tileStyle}
       />
       <StatTile
         icon="shopping-basket"
         label={t('statistics.averageOrder')}
         value={formatMoney(Math.round(sales.totalCents / sales.orderCount))}
-        style={styles.tile}
+        style={tileStyle}
       />
       <StatTile
         icon="timer"
         color="success"
         label={t('statistics.medianWait')}
         value={waitSeconds === null ? '–' : formatDuration(waitSeconds)}
-        style={styles.tile}
+        style={tileStyle}
       />
     </View>
   );
@@ -42,5 +43,4 @@ export function SalesStatistics({ sales }: { sales: Sales }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { minWidth: MIN_TILE_WIDTH },
 });

@@ -11,6 +11,8 @@ import { WEEKDAYS } from '@/lib/weeklyHours';
 const MAX_MONTHS_AHEAD = 18;
 /** Every month gets the height of the longest, so that the arrows stay under the finger. */
 const MAX_WEEK_COUNT = 6;
+/** Seven dates share the sheet's width. */
+const MAX_DATE_SCALE = 1.4;
 
 interface DateRangeCalendarProps {
   minDate: string;
@@ -49,7 +51,12 @@ export function DateRangeCalendar({
           date < minDate && styles.disabled,
         ]}
       >
-        <Text variant="bodyStrong" color={isBoundary ? 'onBright' : 'primary'} tabular>
+        <Text
+          variant="bodyStrong"
+          color={isBoundary ? 'onBright' : 'primary'}
+          maxFontSizeMultiplier={MAX_DATE_SCALE}
+          tabular
+        >
           {Number(date.slice(-2))}
         </Text>
       </Touchable>

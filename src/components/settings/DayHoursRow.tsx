@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/core';
+import { Icon, Text, Touchable, useIsTextLarge } from '@/components/core';
 import { colors, radii, sizes, spacing } from '@/constants';
 import {
   formatRange,
@@ -30,10 +30,22 @@ interface DayHoursRowProps {
 /** A day's hours as text, and as bars on a track from midnight to midnight. */
 export function DayHoursRow({ weekday, ranges, onPress }: DayHoursRowProps): ReactElement {
   const { t } = useTranslation('shops');
+  const isTextLarge = useIsTextLarge();
   const name = t(`weekdays.${weekday.key}`);
   const lines = ranges.length
     ? ranges.map((range) => (isWholeDay(range) ? t('status.openAllDay') : formatRange(range)))
     : [t('status.closed')];
+  const times = (
+    <Text
+      variant="caption"
+      color={ranges.length ? 'secondary' : 'muted'}
+      align={isTextLarge ? undefined : 'right'}
+      tabular
+      style={styles.times}
+    >
+      {lines.join('\n')}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -46,21 +58,14 @@ export function DayHoursRow({ weekday, ranges, onPress }: DayHoursRowProps): Rea
         <Text variant="bodyStrong" color={ranges.length ? 'primary' : 'muted'}>
           {name}
         </Text>
+        {isTextLarge && times}
         <View style={styles.track}>
           {ranges.map((range) => (
             <View key={range.open} style={[styles.bar, getBarPosition(range)]} />
           ))}
         </View>
       </View>
-      <Text
-        variant="caption"
-        color={ranges.length ? 'secondary' : 'muted'}
-        align="right"
-        tabular
-        style={styles.times}
-      >
-        {lines.join('\n')}
-      </Text>
+      {!isTextLarge && times}
       <Icon name="chevron-right" size={sizes.iconLarge} color="muted" />
     </Touchable>
   );

@@ -12,6 +12,7 @@ import {
   Screen,
   Text,
   UnsavedChangesGuard,
+  useIsTextLarge,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 import { useCatalogueMutation } from '@/hooks/useCatalogueEdits';
@@ -43,6 +44,7 @@ export function ReorderEditor({
   saveOrder,
 }: ReorderEditorProps): ReactElement {
   const { t } = useTranslation('catalogue');
+  const isTextLarge = useIsTextLarge();
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const [movedId, setMovedId] = useState<string>();
   const sortedEntries = useMemo(() => sortEntries(entries, draftIds), [entries, draftIds]);
@@ -69,7 +71,11 @@ export function ReorderEditor({
         <Text variant="label" color="muted" tabular style={styles.position}>
           {index + 1}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={3}
+          style={isTextLarge ? styles.fullWidthName : styles.name}
+        >
           {name}
         </Text>
         <IconButton
@@ -115,7 +121,7 @@ export function ReorderEditor({
       <List
         gap={spacing.sm}
         data={sortedEntries}
-        extraData={sortedEntries}
+        extraData={[sortedEntries, isTextLarge]}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
       />
@@ -127,7 +133,9 @@ export function ReorderEditor({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 0,
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
@@ -135,4 +143,6 @@ const styles = StyleSheet.create({
   },
   position: { minWidth: sizes.iconLarge, paddingRight: spacing.sm },
   name: { flex: 1 },
+  // Leaves no room for the buttons, which move to the next line.
+  fullWidthName: { flexGrow: 1, flexBasis: '80%' },
 });

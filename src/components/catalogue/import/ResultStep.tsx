@@ -11,6 +11,7 @@ import {
   navigateBack,
   Screen,
   StatTile,
+  useIsTextLarge,
 } from '@/components/core';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,6 +19,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 export function ResultStep({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation(['catalogueImport', 'catalogue']);
   const { formatNumber } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   return (
     <Screen
       header={<DetailHeader title={t('title')} />}
@@ -33,7 +35,7 @@ export function ResultStep({ report }: { report: ImportReport }): ReactElement {
         title={t('result.title')}
         message={t('result.message')}
       />
-      <View aria-live="polite" style={styles.figures}>
+      <View aria-live="polite" style={[styles.figures, !isTextLarge && styles.row]}>
         <StatTile
           label={t('outcomes.new')}
           value={formatNumber(report.new.length)}
@@ -55,5 +57,6 @@ export function ResultStep({ report }: { report: ImportReport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.sm },
+  figures: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
 });
