@@ -1,25 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { getServerTime } from '@/lib/serverClock';
-
-const TICK_INTERVAL_MS = 1000;
-
-const tickListeners = new Set<() => void>();
-let tickTimer: ReturnType<typeof setInterval> | undefined;
-
-/** All callers share one timer, so that their updates render together. */
-function subscribeToTicks(listener: () => void): () => void {
-  if (tickListeners.size === 0) {
-    tickTimer = setInterval(() => tickListeners.forEach((notify) => notify()), TICK_INTERVAL_MS);
-  }
-  tickListeners.add(listener);
-  return () => {
-    tickListeners.delete(listener);
-    if (tickListeners.size === 0) {
-      clearInterval(tickTimer);
-    }
-  };
-}
+import { subscribeToTicks, TICK_INTERVAL_MS } from '@/lib/ticker';
 
 /**
  * Returns the server's time in milliseconds, and re-renders the caller every `intervalMs`.

@@ -34,6 +34,16 @@ jest.mock('react-native-actions-sheet', () => {
     default: (props: object) => createElement(library.default, { ...props, animated: false }),
   };
 });
+// Timers on screen tick every second, outside the test's own act() calls.
+jest.mock('@/lib/ticker', () => {
+  const ticker = jest.requireActual('@/lib/ticker');
+  const testingLibrary = jest.requireActual('@testing-library/react-native');
+  return {
+    ...ticker,
+    subscribeToTicks: (listener: () => void) =>
+      ticker.subscribeToTicks(() => testingLibrary.act(listener)),
+  };
+});
 jest.mock('expo/fetch', () => ({ fetch: require('./fakeEventStream').fetchEventStream }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
