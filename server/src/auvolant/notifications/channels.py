@@ -69,7 +69,8 @@ EMAIL_CHANNEL = Channel(
     # The `accepted` email is the order's confirmation, so it is always sent.
     is_obsolete=(Notification.kind != NotificationKind.ACCEPTED)
     & (Notification.acknowledged_at.is_not(None) | IS_STALE),
-    batch_size=10,
+    # Building a message takes milliseconds, and a batch is built without yielding to requests.
+    batch_size=4,
     timeout=timedelta(seconds=30),
     send=_send_email,
     build_sent_values=lambda _current_time: {"email_due_at": None},
