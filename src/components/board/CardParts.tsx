@@ -53,7 +53,7 @@ export function CardHeader({ order, badge, trailing }: CardHeaderProps): ReactEl
   );
 }
 
-/** When the order is wanted, and whether it needs an age check. Renders nothing if neither. */
+/** The requested pickup time, and whether it needs an age check. Renders nothing if neither. */
 export function CardBadges({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation('board');
   const { formatTime } = useFormatters();

@@ -26,7 +26,7 @@ import { HistoryRow } from './HistoryRow';
 import { OrderDetailSheet } from './OrderDetailSheet';
 
 const ROW_HEIGHT = 76;
-/** The longest thing that can match is a first name. */
+/** The longest searchable value is a first name. */
 const MAX_QUERY_LENGTH = 50;
 
 function RowSkeletons({ count }: { count: number }): ReactElement {
