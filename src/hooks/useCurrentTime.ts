@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { getServerTime } from '@/lib/serverClock';
-import { subscribeToTicks, TICK_INTERVAL_MS } from '@/lib/ticker';
+import { subscribeToTicks, TICK_INTERVAL_MS } from '@/lib/timers';
 
 /**
  * Returns the server's time in milliseconds, and re-renders the caller every `intervalMs`.

@@ -34,14 +34,16 @@ jest.mock('react-native-actions-sheet', () => {
     default: (props: object) => createElement(library.default, { ...props, animated: false }),
   };
 });
-// Timers on screen tick every second, outside the test's own act() calls.
-jest.mock('@/lib/ticker', () => {
-  const ticker = jest.requireActual('@/lib/ticker');
+// The app's timers fire between two steps of a test, outside its own act() calls.
+jest.mock('@/lib/timers', () => {
+  const timers = jest.requireActual('@/lib/timers');
   const testingLibrary = jest.requireActual('@testing-library/react-native');
   return {
-    ...ticker,
+    ...timers,
     subscribeToTicks: (listener: () => void) =>
-      ticker.subscribeToTicks(() => testingLibrary.act(listener)),
+      timers.subscribeToTicks(() => testingLibrary.act(listener)),
+    scheduleCallback: (callback: () => void, delayMs: number) =>
+      timers.scheduleCallback(() => testingLibrary.act(callback), delayMs),
   };
 });
 jest.mock('expo/fetch', () => ({ fetch: require('./fakeEventStream').fetchEventStream }));

@@ -7,6 +7,7 @@ import type { Order } from '@/apis/orders';
 import { RingedIllustration, Text } from '@/components/core';
 import { colors, durations, spacing } from '@/constants';
 import { playHaptic } from '@/lib/haptics';
+import { scheduleCallback } from '@/lib/timers';
 
 const DISPLAY_DURATION_MS = 1400;
 
@@ -26,8 +27,7 @@ export function HandoverConfirmation({
   useEffect(() => {
     playHaptic('success');
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(onFinished, DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
+    return scheduleCallback(onFinished, DISPLAY_DURATION_MS);
   }, [message, onFinished]);
 
   return (

@@ -16,3 +16,9 @@ export function subscribeToTicks(listener: () => void): () => void {
     }
   };
 }
+
+/** Calls `callback` after `delayMs`. Returns a function that cancels it, as an effect's cleanup. */
+export function scheduleCallback(callback: () => void, delayMs: number): () => void {
+  const timer = setTimeout(callback, delayMs);
+  return () => clearTimeout(timer);
+}
