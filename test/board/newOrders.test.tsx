@@ -46,7 +46,7 @@ describe('the card', () => {
   });
 
   test('calls the customer', async () => {
-    const customer = { firstName: 'Camille', phone: '+33199001234' };
+    const customer = { firstName: 'Camille', phone: '+33199001234', language: 'en' } as const;
     const { links } = await renderBoard([buildOrder({ customer })]);
 
     await pressButton('Call Camille');

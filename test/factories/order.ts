@@ -60,7 +60,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     customerId: 'customer-1',
     shopId: 'shop-1',
     shop: buildOrderShop(),
-    customer: { firstName: 'Camille', phone: null },
+    customer: { firstName: 'Camille', phone: null, language: 'en' },
     lines,
     status,
     isActive,

@@ -30,7 +30,7 @@ test('a row shows the customer, the total and the outcome', async () => {
 });
 
 test('an order of a deleted account says so', async () => {
-  await renderHistory([buildOrder({ customer: { firstName: '', phone: null } })]);
+  await renderHistory([buildOrder({ customer: { firstName: '', phone: null, language: 'en' } })]);
 
   expect(screen.getByText('Deleted account')).toBeOnTheScreen();
 });

@@ -90,7 +90,7 @@ async def test_shop_keeps_anonymised_order(customer_client, merchant_client, pas
     assert (order["status"], order["totalCents"], order["customer"]) == (
         "handed_over",
         900,
-        {"firstName": "", "phone": None},
+        {"firstName": "", "phone": None, "language": "en"},
     )
 
 

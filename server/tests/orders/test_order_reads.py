@@ -28,7 +28,7 @@ async def test_staff_see_phone_only_while_order_is_active(
 ):
     order = await get_order(merchant_client, await create_order_in_status(status))
 
-    assert order["customer"] == {"firstName": "Camille", "phone": phone}
+    assert order["customer"] == {"firstName": "Camille", "phone": phone, "language": "en"}
 
 
 async def test_operator_does_not_see_phone(create_order_in_status, operator_client):

@@ -25,7 +25,7 @@ _LOCK_ORDER_QUERY = (
         contains_eager(Order.shop).load_only(
             *_SHOP_RESPONSE_COLUMNS, Shop.consecutive_expiry_count
         ),
-        contains_eager(Order.customer).load_only(User.first_name, User.phone),
+        contains_eager(Order.customer).load_only(User.first_name, User.phone, User.language),
         contains_eager(Order.lines),
     )
     .where(Order.id == bindparam("order_id"))

@@ -41,6 +41,7 @@ ORDERS_QUERY = (
         _LINES_QUERY.scalar_subquery().label("lines"),
         User.first_name,
         User.phone,
+        User.language,
     )
     .join_from(Order, Shop)
     .join(User, User.id == Order.customer_id)
@@ -68,7 +69,7 @@ _RECORD_BOARD_TIME_STATEMENT = (
 
 
 def _convert_row(row: Row[*tuple[Any, ...]], caller: Caller) -> OrderResponse:
-    customer = {"first_name": row.first_name, "phone": row.phone}
+    customer = {"first_name": row.first_name, "phone": row.phone, "language": row.language}
     values = row.order | {"shop": row.shop, "lines": row.lines, "customer": customer}
     return build_order_response(values, caller)
 

@@ -9,7 +9,7 @@ from auvolant.images.models import build_image_url
 from auvolant.orders.models import CarPaymentMethod, PaymentStatus, TerminationReason
 from auvolant.orders.status import OrderStatus
 from auvolant.schemas import ApiModel, RequestModel
-from auvolant.users.models import PaymentMethod
+from auvolant.users.models import Language, PaymentMethod
 from auvolant.users.schemas import VehicleRequest
 
 MAX_LINE_COUNT = 30
@@ -138,6 +138,7 @@ class OrderShopResponse(ApiModel):
 class OrderCustomerResponse(ApiModel):
     first_name: str = Field(description="Empty after the account is deleted.")
     phone: str | None = Field(description="Only for the shop's staff, while the order is active.")
+    language: Language = Field(description="The language in which to word a refusal.")
 
 
 class OrderVehicleResponse(ApiModel):
