@@ -10,13 +10,13 @@ import * as fr from '@/locales/fr';
 
 import { test as endToEndTest } from '../support/fixtures';
 import { writeContactSheets } from './contactSheets';
+import { waitForSettledLayout } from './settledLayout';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 /** The status bar and the home indicator of a phone. */
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 const HIDE_REFRESH_INDICATOR_STYLE = '.__expo_fast_refresh { display: none !important; }';
-const SETTLE_TIME_MS = 400;
 const TITLE_FONT_SIZES = [28, 32, 38, 52];
 
 /**
@@ -56,11 +56,18 @@ async function dispatchResize(page: Page): Promise<void> {
   await page.evaluate(() => visualViewport?.dispatchEvent(new Event('resize')));
 }
 
+/** Runs in the page, so that a loading state lasts for as long as its request is held. */
+function disableRequestTimeouts(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true });
+}
+
 export const test = endToEndTest.extend<ScreenshotFixtures>({
   openApp: async ({ openApp }, provideFixture, { project }) => {
     const locale = project.name === 'fr' ? 'fr-FR' : 'en-GB';
     await provideFixture(async (options) => {
       const page = await openApp({ locale, ...options });
+      await page.addInitScript(disableRequestTimeouts);
+      await page.evaluate(disableRequestTimeouts);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       return page;
@@ -82,7 +89,7 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
 
     async function savePicture(page: Page, variant: string, name: string): Promise<void> {
       const picturePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
-      await page.waitForTimeout(SETTLE_TIME_MS);
+      await waitForSettledLayout(page);
       await page.screenshot({ style: HIDE_REFRESH_INDICATOR_STYLE, path: picturePath });
       pathsByVariant.set(variant, [...(pathsByVariant.get(variant) ?? []), picturePath]);
     }
@@ -93,8 +100,6 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
       if (project.name === 'fr') {
         const viewport = page.viewportSize();
         await page.setViewportSize(NARROW_VIEWPORT);
-        // Sheets and segment indicators start to move only once the new layout is measured.
-        await page.waitForTimeout(SETTLE_TIME_MS);
         await savePicture(page, 'fr-320', name);
         await page.setViewportSize(viewport ?? NARROW_VIEWPORT);
       } else {
@@ -105,7 +110,7 @@ export const test = endToEndTest.extend<ScreenshotFixtures>({
         await dispatchResize(page);
       }
 
-      // Last, because it is slow and a toast or a loading state would end before its pictures.
+      // Last, because it is slow and a toast would end before its pictures.
       expect.soft(await listSeriousViolations(page), `axe findings on ${name}`).toEqual([]);
     });
 

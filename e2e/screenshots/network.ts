@@ -18,7 +18,7 @@ async function interceptRequests(
   return () => page.unroute(isMatch, handleRoute);
 }
 
-/** Leaves requests unanswered. The app's 10 s timeout still applies, so capture at once. */
+/** Leaves requests unanswered. */
 export function holdRequests(page: Page, pathPattern: RegExp): Promise<Restore> {
   // Playwright sends the held requests on when their route is removed.
   return interceptRequests(page, pathPattern, () => Promise.resolve());
