@@ -1,4 +1,9 @@
-import { focusManager, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type QueryClient,
+  type QueryKey,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { LiveEvent } from '@/apis/events';
@@ -26,6 +31,19 @@ function getStaleQueryKeys({ type, id }: LiveEvent): QueryKey[] {
   }
 }
 
+/**
+ * `invalidateQueries` restarts a refetch, but only waits for a first fetch, whose response can
+ * predate the event. Such a query shows that response, and is then fetched again.
+ */
+async function refetchStaleQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Refetches what the server's events name, and raises the notifications that they announce. */
 export function useLiveUpdates(token: string): void {
   const queryClient = useQueryClient();
@@ -40,7 +58,7 @@ export function useLiveUpdates(token: string): void {
 
     function handleEvent(event: LiveEvent): void {
       for (const queryKey of getStaleQueryKeys(event)) {
-        void queryClient.invalidateQueries({ queryKey });
+        void refetchStaleQueries(queryClient, queryKey);
       }
       if (event.type === 'connected' || event.type === 'notification_sent') {
         void showPendingNotifications();

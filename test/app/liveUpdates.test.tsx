@@ -82,6 +82,20 @@ test('an order event refetches that order', async () => {
   expect(await screen.findByText('ready')).toBeOnTheScreen();
 });
 
+test("an event that arrives during an order's first fetch refetches that order", async () => {
+  let sendFirstResponse: (order: object) => void = () => {};
+  mockApi('GET /orders/order-1', () => new Promise((resolve) => (sendFirstResponse = resolve)));
+  await renderApp(<LiveOrder />, { role: 'customer' });
+  await acceptStream();
+  mockOrderStatus('ready');
+
+  await sendStreamEvent({ type: 'order_changed', id: 'order-1' });
+  sendFirstResponse(buildOrder({ id: 'order-1', status: 'submitted' }));
+  await advanceTime(100);
+
+  expect(screen.getByText('ready')).toBeOnTheScreen();
+});
+
 test('an event split across two chunks is read whole', async () => {
   await renderLiveOrder();
   await acceptStream();
