@@ -3,7 +3,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.schemas import ApiModel
@@ -32,14 +32,15 @@ class EventEnvelope(ApiModel):
 
 
 NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
+NOTIFY_MANY_STATEMENT = select(
+    func.pg_notify(CHANNEL_NAME, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
-def build_notify_values(
-    event_type: EventType, resource_id: UUID, audience_ids: list[UUID]
-) -> dict[str, str]:
-    """Return the parameters of `NOTIFY_STATEMENT`."""
+def encode_event(event_type: EventType, resource_id: UUID, audience_ids: list[UUID]) -> str:
+    """Return a payload for `NOTIFY_STATEMENT` or `NOTIFY_MANY_STATEMENT`."""
     event = LiveEvent(type=event_type, id=resource_id)
-    return {"payload": EventEnvelope(audience_ids=audience_ids, event=event).model_dump_json()}
+    return EventEnvelope(audience_ids=audience_ids, event=event).model_dump_json()
 
 
 async def publish_event(
@@ -47,5 +48,5 @@ async def publish_event(
 ) -> None:
     """Queue an event that PostgreSQL delivers to every worker when `session` commits."""
     await session.execute(
-        NOTIFY_STATEMENT, build_notify_values(event_type, resource_id, audience_ids)
+        NOTIFY_STATEMENT, {"payload": encode_event(event_type, resource_id, audience_ids)}
     )

@@ -18,6 +18,12 @@ class TooManyStreamsError(TooManyRequestsError):
     code = "too_many_streams"
 
 
+async def _require_auth_session(context: ServerContext, caller: Caller) -> None:
+    async with context.database.create_read_session() as session:
+        if await session.get(AuthSession, caller.session_id) is None:
+            raise UnauthorizedError("The bearer token is revoked")
+
+
 @asynccontextmanager
 async def open_subscription(context: ServerContext, caller: Caller) -> AsyncIterator[Subscription]:
     broker = context.event_broker
@@ -37,7 +43,5 @@ async def open_subscription(context: ServerContext, caller: Caller) -> AsyncIter
     ]
     with broker.subscribe(audience_ids) as subscription:
         # A revocation between authentication and subscription sent its event to no stream.
-        async with context.database.create_read_session() as session:
-            if await session.get(AuthSession, caller.session_id) is None:
-                raise UnauthorizedError("The bearer token is revoked")
+        await _require_auth_session(context, caller)
         yield subscription

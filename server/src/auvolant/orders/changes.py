@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from auvolant.events.messages import NOTIFY_STATEMENT, EventType, build_notify_values, publish_event
+from auvolant.events.messages import NOTIFY_STATEMENT, EventType, encode_event, publish_event
 from auvolant.notifications.models import NotificationKind
 from auvolant.notifications.outbox import (
     INSERT_NOTIFICATIONS_STATEMENT,
@@ -98,7 +98,7 @@ async def record_event(
         "event_kind": kind,
         "event_actor_id": actor_id,
         "event_created_at": current_time,
-        **build_notify_values(EventType.ORDER_CHANGED, order.id, _list_audience_ids(order)),
+        "payload": encode_event(EventType.ORDER_CHANGED, order.id, _list_audience_ids(order)),
     }
     if kind in CUSTOMER_NOTIFIED_EVENTS or kind in STAFF_NOTIFIED_EVENTS:
         statement = _RECORD_NOTIFIED_EVENT_STATEMENT
