@@ -28,6 +28,8 @@ class Settings(DatabaseSettings):
     auth_attempts_per_account: int = Field(default=10, ge=1)
     payment_timeout_seconds: float = Field(default=5, gt=0, le=5)
     max_open_orders_per_customer: int = Field(default=10, ge=1)
+    # Bounds GET /shops and GET /admin/overview, which return every shop.
+    max_shop_count: int = Field(default=5000, ge=1)
     # The bearer token of GET /metrics. Unset, the route answers 404.
     metrics_token: SecretStr | None = Field(default=None, min_length=16)
 

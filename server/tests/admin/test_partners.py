@@ -40,6 +40,15 @@ async def test_address_without_match_creates_no_shop(operator_client):
     assert await list_names(operator_client) == []
 
 
+async def test_shop_above_the_limit_is_refused(operator_client, shop, settings, monkeypatch):
+    monkeypatch.setattr(settings, "max_shop_count", 1)
+
+    response = await operator_client.post("/admin/shops", json=NEW_SHOP)
+
+    assert (response.status_code, response.json()["code"]) == (409, "shop_limit_reached")
+    assert await list_names(operator_client) == [shop.name]
+
+
 @pytest.mark.parametrize(
     ("address", "expected_zone"),
     [("20000 Ajaccio", "Europe/Paris"), ("97400 Saint-Denis", "Indian/Reunion")],

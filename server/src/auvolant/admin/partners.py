@@ -3,12 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from auvolant.admin.schemas import CreateShopRequest
 from auvolant.auth.sessions import revoke_user_sessions
-from auvolant.errors import NotFoundError
+from auvolant.context import ServerContext
+from auvolant.errors import ConflictError, NotFoundError
 from auvolant.notifications.models import Notification
 from auvolant.shops.location import move_shop, resolve_position
 from auvolant.shops.models import Shop, ShopStatus
@@ -17,15 +18,23 @@ from auvolant.users.models import User
 from auvolant.users.service import erase_identity
 
 
+class ShopLimitReachedError(ConflictError):
+    code = "shop_limit_reached"
+
+
 async def create_shop(
-    session: AsyncSession, request: CreateShopRequest, current_time: datetime
+    context: ServerContext, session: AsyncSession, request: CreateShopRequest
 ) -> Shop:
+    max_shop_count = context.settings.max_shop_count
+    shop_count = (await session.execute(select(func.count(Shop.id)))).scalar_one()
+    if shop_count >= max_shop_count:
+        raise ShopLimitReachedError(f"The server has reached MAX_SHOP_COUNT={max_shop_count}")
     shop = Shop(
         name=request.name,
         category=request.category,
         address=request.address,
         phone=request.phone,
-        created_at=current_time,
+        created_at=context.get_current_time(),
     )
     move_shop(shop, await resolve_position(session, request.address, request.lat, request.lng))
     session.add(shop)

@@ -41,9 +41,8 @@ async def list_partners(
 async def create_shop(
     body: CreateShopRequest, _caller: OperatorCaller, session: WriteSession, context: Context
 ) -> ShopResponse:
-    current_time = context.get_current_time()
-    shop = await partners.create_shop(session, body, current_time)
-    return build_shop_response(shop, current_time)
+    shop = await partners.create_shop(context, session, body)
+    return build_shop_response(shop, context.get_current_time())
 
 
 @router.get("/admin/shops/{id}")
