@@ -20,7 +20,22 @@ def write_and_read_cell(value, number_format=TEXT_FORMAT):
     return load_workbook(BytesIO(content)).active["A2"]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+33", "-2", "@SUM(A1)", "#N/A", "0012345678905"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "=1+1",
+        "+33",
+        "-2",
+        "@SUM(A1)",
+        "#N/A",
+        "0012345678905",
+        "{=1+1}",
+        "https://example.com",
+        "<r>a & b</r>",
+        "a_x0041_b",
+        "a\nb",
+    ],
+)
 def test_text_stays_text(text):
     cell = write_and_read_cell(text)
 

@@ -10,15 +10,20 @@ from datetime import datetime
 from decimal import Decimal
 from io import BytesIO
 
-from openpyxl import Workbook
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, TYPE_STRING, Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
+from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
+from xlsxwriter import Workbook
 
 TEXT_FORMAT = "@"
 NUMBER_FORMAT = "General"
 EURO_FORMAT = '#,##0.00\\ "€"'
 DATETIME_FORMAT = "dd/mm/yyyy\\ hh:mm"
+
+WORKBOOK_OPTIONS = {
+    "in_memory": True,
+    "remove_timezone": True,
+    "strings_to_formulas": False,
+    "strings_to_urls": False,
+}
 
 CellValue = str | int | Decimal | datetime | None
 
@@ -34,6 +39,10 @@ def convert_cents_to_euros(amount_cents: int) -> Decimal:
     return Decimal(amount_cents) / 100
 
 
+def _remove_control_characters(value: CellValue) -> CellValue:
+    return ILLEGAL_CHARACTERS_RE.sub("", value) if isinstance(value, str) else value
+
+
 def write_spreadsheet(
     sheet_name: str, columns: Sequence[SpreadsheetColumn], rows: Iterable[Sequence[CellValue]]
 ) -> bytes:
@@ -41,35 +50,16 @@ def write_spreadsheet(
 
     A datetime is written as its wall-clock time, since XLSX has no time zones.
     """
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet(sheet_name)
-    sheet.freeze_panes = "A2"
-    for column_number, column in enumerate(columns, start=1):
-        sheet.column_dimensions[get_column_letter(column_number)].width = column.width
-
-    def build_cell(value: CellValue, number_format: str) -> Cell:
-        cell = WriteOnlyCell(sheet)
-        cell.number_format = number_format
-        if isinstance(value, str):
-            cell.value = ILLEGAL_CHARACTERS_RE.sub("", value)
-            # openpyxl infers the formula type from a leading "=".
-            cell.data_type = TYPE_STRING
-        elif isinstance(value, datetime):
-            cell.value = value.replace(tzinfo=None)
-        else:
-            cell.value = value
-        return cell
-
-    header_cells = [build_cell(column.title, TEXT_FORMAT) for column in columns]
-    for cell in header_cells:
-        cell.font = Font(bold=True)
-    sheet.append(header_cells)
-    for row in rows:
-        sheet.append(
-            build_cell(value, column.number_format)
-            for value, column in zip(row, columns, strict=True)
-        )
-
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, WORKBOOK_OPTIONS) as workbook:
+        sheet = workbook.add_worksheet(sheet_name)
+        sheet.freeze_panes(1, 0)
+        for index, column in enumerate(columns):
+            column_format = workbook.add_format({"num_format": column.number_format})
+            sheet.set_column(index, index, column.width, column_format)
+
+        titles = [column.title for column in columns]
+        sheet.write_row(0, 0, titles, workbook.add_format({"bold": True}))
+        for row_index, row in enumerate(rows, start=1):
+            sheet.write_row(row_index, 0, map(_remove_control_characters, row))
     return output.getvalue()
