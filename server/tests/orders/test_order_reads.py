@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from auvolant.orders.queries import MAX_BOARD_ORDER_COUNT
 from tests.support.databases import record_statements
 from tests.support.orders import create_order, get_order, list_orders, post_action
 
@@ -96,6 +97,19 @@ async def test_board_lists_active_orders_oldest_first(
     await create_order_in_status("handed_over")
 
     assert await list_board_ids(merchant_client, shop) == [ready_order["id"], new_order["id"]]
+
+
+async def test_full_board_shows_a_new_order(
+    customer_client, merchant_client, shop, item, clock, settings, monkeypatch
+):
+    monkeypatch.setattr(settings, "max_open_orders_per_customer", MAX_BOARD_ORDER_COUNT + 1)
+    for _ in range(MAX_BOARD_ORDER_COUNT):
+        await create_order(customer_client, item)
+    clock.advance(timedelta(seconds=1))
+
+    new_order = await create_order(customer_client, item)
+
+    assert new_order["id"] in await list_board_ids(merchant_client, shop)
 
 
 @pytest.mark.parametrize(("status", "action"), [("submitted", "refuse"), ("ready", "terminate")])

@@ -50,7 +50,8 @@ _ORDER_QUERY = ORDERS_QUERY.where(Order.id == bindparam("order_id"))
 
 _BOARD_QUERY = (
     ORDERS_QUERY.where(Order.shop_id == bindparam("shop_id"), Order.closed_at.is_(None))
-    .order_by(Order.submitted_at, Order.id)
+    # The limit drops the oldest, so that orders that nobody closed cannot hide a new one.
+    .order_by(Order.submitted_at.desc(), Order.id.desc())
     .limit(MAX_BOARD_ORDER_COUNT)
 )
 _SHOP_WITH_OLD_BOARD_TIME_QUERY = (
@@ -132,5 +133,5 @@ async def load_board(
             "threshold_time": current_time - BOARD_SEEN_RESOLUTION,
         },
     )
-    rows = await session.execute(_BOARD_QUERY, {"shop_id": shop_id})
-    return BoardResponse(items=[_convert_row(row, caller) for row in rows])
+    rows = (await session.execute(_BOARD_QUERY, {"shop_id": shop_id})).all()
+    return BoardResponse(items=[_convert_row(row, caller) for row in reversed(rows)])
