@@ -1,7 +1,7 @@
-"""Fills an empty database with the test logins and the shops of `town/`."""
+"""Fills an empty database with the test logins, and the shops of `town/` with their staff."""
 
 import json
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from typing import Any
 from uuid import uuid4
@@ -16,15 +16,25 @@ from auvolant.catalogue.models import Category, Item
 from auvolant.database import Database
 from auvolant.shops.models import Shop
 from auvolant.users.models import Language, Role, User, Vehicle
-from dev.seed_orders import add_past_orders
+from dev.seed_orders import HISTORY_DAY_COUNT, add_past_orders
 from dev.settings import DevSettings
 
 DEV_DIRECTORY = Path(__file__).parent
 NAMES_BY_ROLE = {
     Role.CUSTOMER: ("Camille", "Martin"),
-    Role.MERCHANT: ("Dominique", "Garnier"),
     Role.OPERATOR: ("Alex", "Bernard"),
 }
+# One for each shop, in the order of `town/`.
+MERCHANT_NAMES = [
+    ("Dominique", "Garnier"),
+    ("Samira", "Haddad"),
+    ("Claire", "Fontaine"),
+    ("Julien", "Morel"),
+    ("Antoine", "Perrin"),
+    ("Lucie", "Marchand"),
+    ("Yann", "Guillou"),
+    ("Nadia", "Costa"),
+]
 
 
 class DevAccount(BaseModel):
@@ -55,7 +65,10 @@ async def _add_shop(
 ) -> Shop:
     categories = shop_values.pop("categories")
     shop = Shop(
-        **_convert_keys(shop_values), created_at=current_time, prices_updated_at=current_time
+        **_convert_keys(shop_values),
+        created_at=current_time - timedelta(days=HISTORY_DAY_COUNT),
+        prices_updated_at=current_time,
+        board_seen_at=current_time,
     )
     session.add(shop)
     await session.flush()
@@ -80,10 +93,18 @@ async def _add_shop(
 async def _add_accounts(
     session: AsyncSession, settings: DevSettings, shops: list[Shop], current_time: datetime
 ) -> None:
-    """Add the test logins. The nth merchant works in the nth shop."""
-    unstaffed_shops = iter(shops)
+    """Add the test logins, and a merchant with no password to each shop that has no login.
+
+    The nth merchant login works in the nth shop.
+    """
+    unstaffed_shops = zip(shops, MERCHANT_NAMES, strict=False)
     for account in load_accounts(settings):
-        first_name, last_name = NAMES_BY_ROLE[account.role]
+        if account.role == Role.MERCHANT:
+            shop, (first_name, last_name) = next(unstaffed_shops)
+            shop_id = shop.id
+        else:
+            first_name, last_name = NAMES_BY_ROLE[account.role]
+            shop_id = None
         user = User(
             role=account.role,
             first_name=first_name,
@@ -92,7 +113,7 @@ async def _add_accounts(
             email=account.email,
             password_hash=await hash_password(account.password, settings.password_hash_rounds),
             language=Language.ENGLISH,
-            shop_id=next(unstaffed_shops).id if account.role == Role.MERCHANT else None,
+            shop_id=shop_id,
             created_at=current_time,
         )
         session.add(user)
@@ -107,6 +128,20 @@ async def _add_accounts(
                     last_used_at=current_time,
                 )
             )
+    session.add_all(
+        User(
+            role=Role.MERCHANT,
+            first_name=first_name,
+            last_name=last_name,
+            phone=shop.phone,
+            email=f"{first_name}.{last_name}@example.com".lower(),
+            language=Language.FRENCH,
+            shop_id=shop.id,
+            created_at=shop.created_at,
+        )
+        for shop, (first_name, last_name) in unstaffed_shops
+    )
+    await session.flush()
 
 
 async def seed_empty_database(settings: DevSettings) -> None:

@@ -1,4 +1,4 @@
-"""Past orders: five weeks of sales for the first shop, and a few for the test customer."""
+"""Past orders: five weeks of sales for each shop, and a few for the test customer."""
 
 from collections.abc import Iterator, Sequence
 from datetime import datetime, time, timedelta
@@ -22,12 +22,15 @@ from auvolant.orders.models import (
 from auvolant.orders.numbers import ORDER_NUMBER_ALPHABET, ORDER_NUMBER_LENGTH
 from auvolant.orders.status import OrderStatus
 from auvolant.shops.models import Shop
+from auvolant.shops.opening_hours import get_availability
 from auvolant.users.models import Language, PaymentMethod, Role, User
 
 RANDOM_SEED = 1
 HISTORY_DAY_COUNT = 35
 # Monday first: a bakery sells most at the weekend.
 ORDER_COUNTS_BY_WEEKDAY = [6, 7, 9, 8, 11, 16, 14]
+# The order count of each other shop, relative to that of the first.
+OTHER_SHOP_ORDER_SHARE = 0.3
 ORDER_WEIGHTS_BY_HOUR = {7: 4, 8: 5, 9: 2, 10: 2, 11: 5, 12: 6, 16: 2, 17: 4, 18: 5}
 OUTCOME_WEIGHTS = {
     OrderStatus.HANDED_OVER: 94,
@@ -73,7 +76,8 @@ def _iterate_history_times(
         day = current_time - timedelta(days=age_days)
         for _ in range(ORDER_COUNTS_BY_WEEKDAY[day.weekday()] + random.randint(-2, 2)):
             submitted_at = _choose_time(random, shop, day)
-            if submitted_at < current_time - MAX_ORDER_DURATION:
+            is_finished = submitted_at < current_time - MAX_ORDER_DURATION
+            if is_finished and get_availability(shop, submitted_at).is_open:
                 yield submitted_at
 
 
@@ -173,7 +177,7 @@ async def _list_items(session: AsyncSession, shop: Shop) -> Sequence[Item]:
 async def _add_customers(
     session: AsyncSession, current_time: datetime
 ) -> list[tuple[User, StoredVehicle]]:
-    """Add the first shop's regulars. They have no password, so nobody signs in as them."""
+    """Add the shops' regular customers. They have no password, so nobody signs in as them."""
     customers = []
     for index, (first_name, last_name, vehicle) in enumerate(CUSTOMERS):
         customer = User(
@@ -200,11 +204,14 @@ async def add_past_orders(session: AsyncSession, shops: list[Shop], current_time
     customers = await _add_customers(session, current_time)
 
     orders = []
-    items = await _list_items(session, shops[0])
-    for submitted_at in _iterate_history_times(random, shops[0], current_time):
-        customer, vehicle = random.choice(customers)
-        [status] = random.choices(list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()))
-        orders.append(_build_order(random, customer, vehicle, items, submitted_at, status))
+    for shop in shops:
+        items = await _list_items(session, shop)
+        for submitted_at in _iterate_history_times(random, shop, current_time):
+            if shop is not shops[0] and random.random() > OTHER_SHOP_ORDER_SHARE:
+                continue
+            customer, vehicle = random.choice(customers)
+            [status] = random.choices(list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()))
+            orders.append(_build_order(random, customer, vehicle, items, submitted_at, status))
     for shop_index, age_days, status in TEST_CUSTOMER_ORDERS:
         shop = shops[shop_index]
         items = await _list_items(session, shop)
