@@ -19,7 +19,8 @@ const INVALID_CODE = buildErrorResponse(422, 'validation_error', {
 describe('Forgot password', () => {
   test('opens Reset password once the code is requested', async () => {
     mockApi('POST /auth/forgot');
-    await renderApp(<ForgotPasswordScreen />, { params: { email } });
+    await renderApp(<ForgotPasswordScreen />);
+    fillFields({ Email: email });
 
     await pressButton('Send code');
 
@@ -33,7 +34,8 @@ describe('Forgot password', () => {
 
   test('stays open when there is no connection', async () => {
     mockApi('POST /auth/forgot', NO_CONNECTION);
-    await renderApp(<ForgotPasswordScreen />, { params: { email } });
+    await renderApp(<ForgotPasswordScreen />);
+    fillFields({ Email: email });
 
     await pressButton('Send code');
 
@@ -42,7 +44,8 @@ describe('Forgot password', () => {
   });
 
   test('requests no new code for a user who already has one', async () => {
-    await renderApp(<ForgotPasswordScreen />, { params: { email } });
+    await renderApp(<ForgotPasswordScreen />);
+    fillFields({ Email: email });
 
     await pressButton('I already have a code');
 

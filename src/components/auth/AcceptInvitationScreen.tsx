@@ -12,11 +12,16 @@ import { CodeField } from './CodeField';
 import { EmailField } from './EmailField';
 import { IdentityFields } from './IdentityFields';
 import { EMPTY_NEW_PASSWORD, NewPasswordFields } from './NewPasswordFields';
+import { useTypedEmail } from './TypedEmailProvider';
 
 /** The link auvolant://accept-invitation?email=…&code=… fills the first two fields. */
 export function AcceptInvitationScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { email = '', code = '' } = useLocalSearchParams<{ email?: string; code?: string }>();
+  const [typedEmail] = useTypedEmail();
+  const { email = typedEmail, code = '' } = useLocalSearchParams<{
+    email?: string;
+    code?: string;
+  }>();
   const acceptInvitation = useAcceptInvitation();
   const form = useForm({
     mode: 'onTouched',

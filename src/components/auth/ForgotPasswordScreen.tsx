@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
+import { useTypedEmail } from './TypedEmailProvider';
 
 function openResetPassword({ email }: { email: string }): void {
   router.navigate({ pathname: '/reset-password', params: { email: email.trim() } });
@@ -16,7 +17,7 @@ function openResetPassword({ email }: { email: string }): void {
 
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const [email] = useTypedEmail();
   const requestResetCode = useRequestResetCode();
   const form = useForm({ defaultValues: { email } });
   const { isSubmitting, submitForm } = useFormSubmit(form, async (values) => {

@@ -16,9 +16,10 @@ export interface IdentityValues {
   phone: string;
 }
 
-/** The return key of the phone field, which comes last. */
+/** All apply to the phone field, which comes last. */
 interface IdentityFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'> {
   isPhoneRequired?: boolean;
+  hint?: string;
 }
 
 /** The `IdentityValues` of the enclosing `FormProvider`. */

@@ -108,6 +108,6 @@ export function NewPasswordFields({ label, onSubmit }: NewPasswordFieldsProps): 
 
 const styles = StyleSheet.create({
   password: { gap: spacing.sm },
-  checklist: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  checklist: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, UnsavedChangesGuard } from '@/components/core';
 import { useRequestResetCode, useResetPassword } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { formatEmail } from '@/lib/email';
 import { showToast } from '@/lib/toast';
 
 import { AuthScreen } from './AuthScreen';
@@ -41,7 +42,7 @@ export function ResetPasswordScreen(): ReactElement {
       <AuthScreen
         illustration="envelope"
         title={t('reset.title')}
-        subtitle={t('reset.subtitle', { email })}
+        subtitle={t('reset.subtitle', { email: formatEmail(email) })}
         submitLabel={t('reset.action')}
         isSubmitting={isSubmitting}
         onSubmit={submitForm}

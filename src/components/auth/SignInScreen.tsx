@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { useSessionStore } from '@/store/session';
 import { AuthScreen } from './AuthScreen';
 import { CurrentPasswordField } from './CurrentPasswordField';
 import { EmailField } from './EmailField';
+import { useTypedEmail } from './TypedEmailProvider';
 
 /** After an expired session this is the first screen, and the root route leads back to it. */
 function leaveSignIn(): void {
@@ -24,16 +25,11 @@ function leaveSignIn(): void {
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const [email] = useTypedEmail();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const signIn = useSignIn();
   const form = useForm({ defaultValues: { email, password: '' } });
   const { isSubmitting, submitForm } = useFormSubmit(form, signIn.mutateAsync);
-
-  function openForgotPassword(): void {
-    const params = { email: form.getValues('email').trim() };
-    router.navigate({ pathname: '/forgot-password', params });
-  }
 
   return (
     <FormProvider {...form}>
@@ -68,7 +64,7 @@ export function SignInScreen(): ReactElement {
             label={t('forgot.title')}
             variant="ghost"
             size="small"
-            onPress={openForgotPassword}
+            onPress={() => router.navigate('/forgot-password')}
             style={styles.forgotPassword}
           />
         </View>

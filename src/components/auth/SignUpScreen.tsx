@@ -11,22 +11,20 @@ import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
 import { IdentityFields } from './IdentityFields';
 import { EMPTY_NEW_PASSWORD, NewPasswordFields } from './NewPasswordFields';
+import { useTypedEmail } from './TypedEmailProvider';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
+  const [email] = useTypedEmail();
   const signUp = useSignUp();
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: { lastName: '', firstName: '', phone: '', email: '', ...EMPTY_NEW_PASSWORD },
+    defaultValues: { lastName: '', firstName: '', phone: '', email, ...EMPTY_NEW_PASSWORD },
   });
   const { errors, isDirty } = form.formState;
   const { isSubmitting, submitForm } = useFormSubmit(form, ({ passwordConfirmation, ...body }) =>
     signUp.mutateAsync(body),
   );
-
-  function openSignIn(): void {
-    router.navigate({ pathname: '/sign-in', params: { email: form.getValues('email').trim() } });
-  }
 
   return (
     <FormProvider {...form}>
@@ -44,7 +42,7 @@ export function SignUpScreen(): ReactElement {
             label={t('signUp.signInInstead')}
             variant="secondary"
             size="small"
-            onPress={openSignIn}
+            onPress={() => router.navigate('/sign-in')}
           />
         )}
         <NewPasswordFields label={t('fields.password')} onSubmit={submitForm} />
