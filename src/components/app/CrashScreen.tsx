@@ -3,16 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ErrorState } from '@/components/core';
+import { EmptyState } from '@/components/core';
 import { colors, spacing } from '@/constants';
 
 /** Replaces the whole root layout, so it relies on none of `AppProviders`. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'core']);
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={retry} />
+      <EmptyState
+        illustration="construction"
+        tone="danger"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('core:retry'), onPress: retry }}
+      />
     </ScrollView>
   );
 }

@@ -55,6 +55,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const glowColor = glow === true ? colors.action : glow;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -63,11 +64,13 @@ export function Screen({
       {glowColor ? <Glow color={glowColor} isHidden={isGlowHidden} /> : null}
       <View style={[styles.column, !wide && styles.readableWidth]}>
         {header}
+        {header && scroll && isScrolled ? <View style={styles.headerDivider} /> : null}
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + sizes.focusedFieldMargin}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
             contentContainerStyle={[
               styles.scrollContent,
               { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
@@ -104,6 +107,8 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   readableWidth: { maxWidth: sizes.contentMaxWidth },
+  // Takes no room, so that the content does not move when it appears.
+  headerDivider: { height: sizes.border, marginTop: -sizes.border, backgroundColor: colors.border },
   scrollContent: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsTextLarge } from './breakpoints';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,9 +10,10 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-/** The label is also the placeholder. */
+/** The label is also the placeholder, except with large text, which has room for one word. */
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation('core');
+  const isTextLarge = useIsTextLarge();
   const clearButton = (
     <IconButton
       variant="ghost"
@@ -27,7 +29,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       hideLabel
       role="searchbox"
       icon="search"
-      placeholder={props.label}
+      placeholder={isTextLarge ? t('search') : props.label}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -16,6 +16,9 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** The number of characters that one line of a field holds at 200% text. */
+const MAX_LARGE_PLACEHOLDER_LENGTH = 19;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   label: string;
@@ -36,6 +39,7 @@ export function TextField({
   icon,
   error,
   hint,
+  placeholder,
   trailing,
   style,
   secureTextEntry,
@@ -48,6 +52,12 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const isTextLarge = useIsTextLarge();
   const validIconColor = isFocused ? 'gold' : 'muted';
+  // A placeholder cannot wrap or scroll, so one that would be cut is shown under the field.
+  const isPlaceholderTooLong =
+    isTextLarge &&
+    !inputProps.multiline &&
+    (placeholder ?? '').length > MAX_LARGE_PLACEHOLDER_LENGTH;
+  const shownHint = isPlaceholderTooLong ? (hint ?? placeholder) : hint;
 
   return (
     <View style={[styles.field, style]}>
@@ -71,9 +81,10 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error ?? shownHint}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholder={isPlaceholderTooLong ? undefined : placeholder}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.gold}
           secureTextEntry={secureTextEntry && !isRevealed}
@@ -85,7 +96,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && isTextLarge && styles.largeMultilineInput,
+          ]}
           {...inputProps}
         />
         {secureTextEntry && (
@@ -106,9 +121,9 @@ export function TextField({
         )}
       </View>
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
+      {shownHint && !error ? (
         <Text variant="small" color="muted">
-          {hint}
+          {shownHint}
         </Text>
       ) : null}
     </View>
@@ -153,5 +168,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multilineInput: { minHeight: sizes.inputMultiline, textAlignVertical: 'top' },
+  largeMultilineInput: { minHeight: sizes.inputMultiline * 1.5 },
   unit: { paddingRight: spacing.md },
 });
