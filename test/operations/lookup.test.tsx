@@ -50,6 +50,15 @@ test('says when no order has the number', async () => {
   expect(await screen.findByText('No order K7M2P9')).toBeOnTheScreen();
 });
 
+test('offers to clear a number that no order has', async () => {
+  mockApi('GET /admin/orders/K7M2P9', buildErrorResponse(404, 'not_found'));
+  await searchNumber('K7M2P9');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try another number' }));
+
+  expect(screen.getByLabelText('Order number')).toHaveDisplayValue('');
+});
+
 test('says when the number is too long', async () => {
   await searchNumber('K7M2P99');
 

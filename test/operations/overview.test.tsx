@@ -56,7 +56,7 @@ test('says why a shop needs attention', async () => {
   await renderOverview([buildShopOverview({ attentionReasons: ['self_paused'] })]);
 
   expect(await screen.findByRole('heading', { name: 'Needs attention' })).toBeOnTheScreen();
-  expect(screen.getByText('Paused itself')).toBeOnTheScreen();
+  expect(screen.getByText('Paused automatically')).toBeOnTheScreen();
 });
 
 test('opens a stuck order', async () => {
@@ -100,7 +100,7 @@ test('leads to Partner Admin when there is no shop', async () => {
   mockApi('GET /admin/overview', { orderCount: 0, expiryRate: null, shops: [] });
   await renderApp(<OverviewScreen />, { role: 'operator' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Go to Partner Admin' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'See partners' }));
 
   expect(getCurrentLocation().pathname).toBe('/partners');
 });

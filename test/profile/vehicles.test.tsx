@@ -35,6 +35,15 @@ describe('vehicle screen', () => {
     expect(request.mock.calls[0]?.[0].body).toEqual({ plate: 'ef456gh', colour: 'red', model: '' });
   });
 
+  test('previews the model and colour as the shop will see them', async () => {
+    await renderVehicleScreen();
+
+    fillFields({ 'Model (optional)': 'Kangoo' });
+    chooseColour('red');
+
+    expect(await screen.findByText('Kangoo · Red')).toBeOnTheScreen();
+  });
+
   test('requires a colour', async () => {
     await renderVehicleScreen();
     fillFields({ Plate: 'EF-456-GH' });

@@ -47,6 +47,8 @@ export function CategoryField(): ReactElement {
             </Touchable>
           );
         })}
+        {/* Keeps the tiles of an incomplete last row as wide as the others. */}
+        {!isTextLarge && <View style={styles.filler} />}
       </View>
     </View>
   );
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  filler: { flexBasis: '30%', flexGrow: 1 },
   wideTile: { flexBasis: '45%' },
   selected: { borderColor: colors.gold, backgroundColor: tones.gold.surface },
 });

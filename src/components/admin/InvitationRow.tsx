@@ -6,6 +6,7 @@ import { Button, Row, Sheet, Text } from '@/components/core';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useResendInvitation, useRevokeInvitation } from '@/hooks/usePartners';
+import { formatEmail } from '@/lib/email';
 import { showToast } from '@/lib/toast';
 
 export function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement {
@@ -14,6 +15,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const resend = useResendInvitation();
   const revoke = useRevokeInvitation();
+  const email = formatEmail(invitation.email);
   const isExpired = Date.parse(invitation.expiresAt) <= useCurrentTime(60_000);
   const status = isExpired
     ? t('invitations.expired')
@@ -21,17 +23,17 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
 
   function reportSuccess(title: string): void {
     setIsSheetVisible(false);
-    showToast({ type: 'success', title, message: invitation.email });
+    showToast({ type: 'success', title, message: email });
   }
 
   return (
     <>
-      <Row label={invitation.email} description={status} onPress={() => setIsSheetVisible(true)} />
+      <Row label={email} description={status} onPress={() => setIsSheetVisible(true)} />
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={t('invitations.sheetTitle')}
-        subtitle={invitation.email}
+        subtitle={email}
         footer={
           <>
             <Button

@@ -6,6 +6,7 @@ import { constraints } from '@/apis/constraints';
 import { Button, FormTextField, Sheet } from '@/components/core';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreateInvitation } from '@/hooks/usePartners';
+import { formatEmail } from '@/lib/email';
 import { getEmailRules } from '@/lib/fieldRules';
 import { showToast } from '@/lib/toast';
 
@@ -16,14 +17,14 @@ interface InviteSheetProps {
 }
 
 export function InviteSheet({ shopId, visible, onClose }: InviteSheetProps): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'auth']);
   const form = useForm({ defaultValues: { email: '' } });
   const { mutateAsync } = useCreateInvitation(shopId);
   const { isSubmitting, submitForm } = useFormSubmit(form, async ({ email }) => {
     await mutateAsync(email.trim());
     onClose();
     form.reset();
-    showToast({ type: 'success', title: t('staff.sent'), message: email });
+    showToast({ type: 'success', title: t('staff.sent'), message: formatEmail(email) });
   });
 
   return (
@@ -39,7 +40,8 @@ export function InviteSheet({ shopId, visible, onClose }: InviteSheetProps): Rea
         name="email"
         rules={getEmailRules()}
         label={t('staff.email')}
-        icon="mail"
+        placeholder={t('auth:fields.emailPlaceholder')}
+        icon="mail-outline"
         keyboardType="email-address"
         autoCapitalize="none"
         autoComplete="off"

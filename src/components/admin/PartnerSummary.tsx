@@ -93,7 +93,7 @@ export function PartnerSummary({ partner }: { partner: Partner }): ReactElement 
           {phone && (
             <Row
               icon="call"
-              label={t('staff.call', { phone: formatPhone(phone) })}
+              label={t('staff.call', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
               onPress={() => callPhone(phone)}
             />
           )}

@@ -15,6 +15,8 @@ import {
   SearchField,
   SegmentedControl,
   SkeletonCards,
+  useIsScreenNarrow,
+  useIsTextLarge,
 } from '@/components/core';
 import { spacing } from '@/constants';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -47,6 +49,8 @@ export function PartnersScreen(): ReactElement {
   const partnersQuery = usePartners({ query, status: status === 'all' ? undefined : status });
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = partnersQuery;
   const isOffline = useIsOffline(error);
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const partners = useMemo(() => data?.pages.flatMap(({ items }) => items) ?? [], [data]);
   const counts = data?.pages[0];
   const shopCount = counts && counts.activeCount + counts.suspendedCount;
@@ -111,7 +115,11 @@ export function PartnersScreen(): ReactElement {
               value={status}
               onChange={setStatus}
               options={[
-                { value: 'all', label: t('filters.all'), count: shopCount },
+                {
+                  value: 'all',
+                  label: t('filters.all'),
+                  count: isScreenNarrow || isTextLarge ? undefined : shopCount,
+                },
                 { value: 'active', label: t('filters.active'), count: counts?.activeCount },
                 {
                   value: 'suspended',

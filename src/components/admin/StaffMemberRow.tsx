@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StaffMember } from '@/apis/partners';
 import { ConfirmSheet, IconButton, RingedInitial, Row, useIsTextLarge } from '@/components/core';
 import { useRemoveStaffMember } from '@/hooks/usePartners';
+import { formatEmail } from '@/lib/email';
 import { showToast } from '@/lib/toast';
 
 interface StaffMemberRowProps {
@@ -28,7 +29,7 @@ export function StaffMemberRow({ shopId, member }: StaffMemberRowProps): ReactEl
       <Row
         leading={!isTextLarge && <RingedInitial name={member.firstName} />}
         label={name}
-        description={member.email}
+        description={formatEmail(member.email)}
         trailing={
           <IconButton
             icon="person-remove"

@@ -46,7 +46,7 @@ export function SuspensionButton({ partner }: { partner: Partner }): ReactElemen
         <Button
           label={t('suspension.reactivate')}
           icon="play-arrow"
-          variant="success"
+          variant="secondary"
           loading={reactivate.isPending}
           onPress={reactivateShop}
         />

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { isApiError } from '@/apis/errors';
 import {
   Button,
+  Card,
+  Divider,
   EmptyState,
   ErrorState,
   OfflineBanner,
   Section,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
 } from '@/components/core';
 import { OrderReceipt } from '@/components/orders/OrderReceipt';
 import { canTerminateOrder, TerminationSheet } from '@/components/orders/TerminationSheet';
-import { radii } from '@/constants';
+import { radii, spacing } from '@/constants';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOrderLookup } from '@/hooks/useOperations';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -21,10 +24,32 @@ import { getErrorMessage } from '@/lib/errorMessages';
 import { EventHistory } from './EventHistory';
 import { LookupSummaryCard } from './LookupSummaryCard';
 
-const CARD_HEIGHT = 220;
+function LookupSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="45%" height={spacing.xl} />
+        <Skeleton width="35%" height={spacing.md} />
+        <Skeleton width="55%" height={spacing.xl} radius={radii.pill} />
+        <Divider />
+        <SkeletonRows count={1} />
+      </Card>
+      <Skeleton width="30%" />
+      <Card>
+        <SkeletonRows count={3} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+interface LookupResultProps {
+  orderNumber: string;
+  /** Offered when no order has the number. */
+  onClear?: () => void;
+}
 
 /** The content of a `Screen`. */
-export function LookupResult({ orderNumber }: { orderNumber: string }): ReactElement {
+export function LookupResult({ orderNumber, onClear }: LookupResultProps): ReactElement {
   const { t } = useTranslation('operations');
   const isOnline = useIsOnline();
   const { data, error, dataUpdatedAt, refetch } = useOrderLookup(orderNumber);
@@ -36,18 +61,13 @@ export function LookupResult({ orderNumber }: { orderNumber: string }): ReactEle
         illustration="magnifying-glass-tilted-left"
         title={t('lookup.notFoundTitle', { number: orderNumber })}
         message={t('lookup.notFoundMessage')}
+        action={onClear && { label: t('lookup.tryAgain'), onPress: onClear }}
       />
     );
   }
   if (!data) {
     if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-        <Skeleton width="30%" />
-        <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-      </SkeletonGroup>
-    );
+    return <LookupSkeleton />;
   }
 
   const { order, events } = data;

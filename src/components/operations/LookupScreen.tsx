@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { ORDER_NUMBER_LENGTH } from '@/apis/operations';
 import { EmptyState, Header, Screen, SearchField } from '@/components/core';
@@ -14,6 +14,7 @@ function normalizeOrderNumber(text: string): string {
 
 export function LookupScreen(): ReactElement {
   const { t } = useTranslation('operations');
+  const fieldRef = useRef<TextInput>(null);
   const [searchText, setSearchText] = useState('');
   const orderNumber = normalizeOrderNumber(searchText);
 
@@ -22,10 +23,17 @@ export function LookupScreen(): ReactElement {
     if (normalizeOrderNumber(text).length === ORDER_NUMBER_LENGTH) Keyboard.dismiss();
   }
 
+  function clearSearch(): void {
+    setSearchText('');
+    fieldRef.current?.focus();
+  }
+
   return (
     <Screen glow header={<Header title={t('lookup.title')} subtitle={t('lookup.subtitle')} />}>
       <SearchField
+        ref={fieldRef}
         label={t('lookup.field')}
+        placeholder={t('lookup.field')}
         autoCapitalize="characters"
         value={searchText}
         onChangeText={handleChangeText}
@@ -36,7 +44,7 @@ export function LookupScreen(): ReactElement {
         }
       />
       {orderNumber.length === ORDER_NUMBER_LENGTH ? (
-        <LookupResult key={orderNumber} orderNumber={orderNumber} />
+        <LookupResult key={orderNumber} orderNumber={orderNumber} onClear={clearSearch} />
       ) : (
         <EmptyState
           illustration="receipt"

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ShopOverview } from '@/apis/operations';
-import { IconButton, ImageTile, Text, Touchable, useIsTextLarge } from '@/components/core';
+import {
+  IconButton,
+  ImageTile,
+  Text,
+  Touchable,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useLinks } from '@/hooks/useLinks';
 import { getTradeIllustration } from '@/lib/trades';
@@ -17,6 +24,7 @@ interface ShopHeadingProps {
 export function ShopHeading({ shop }: ShopHeadingProps): ReactElement {
   const { t } = useTranslation('operations');
   const { callPhone } = useLinks();
+  const isScreenNarrow = useIsScreenNarrow();
   const isTextLarge = useIsTextLarge();
   const { name, phone } = shop;
 
@@ -29,7 +37,7 @@ export function ShopHeading({ shop }: ShopHeadingProps): ReactElement {
         onPress={() => router.push(`/partner/${shop.id}`)}
         style={[styles.row, styles.grow]}
       >
-        {!isTextLarge && (
+        {!isScreenNarrow && !isTextLarge && (
           <ImageTile illustration={getTradeIllustration(shop.category)} size={sizes.tileSmall} />
         )}
         <View style={styles.grow}>

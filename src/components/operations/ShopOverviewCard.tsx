@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ShopOverview } from '@/apis/operations';
-import { Badge, Button, Card, Icon, Text } from '@/components/core';
+import { Badge, Button, Card, Icon, Text, useIsTextLarge } from '@/components/core';
 import { colors, radii, sizes, spacing, type TextColor, type Tone } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,8 +29,9 @@ interface FigureProps {
 }
 
 function Figure({ label, value, color }: FigureProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, !isTextLarge && styles.equalWidth]}>
       <Text variant="price" color={color} align="center">
         {value}
       </Text>
@@ -118,12 +119,14 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    columnGap: spacing.xs,
+    rowGap: spacing.sm,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.card,
   },
   figure: { flexGrow: 1, gap: spacing.xxs },
+  equalWidth: { flexBasis: 0 },
   presence: { flex: 1 },
 });

@@ -15,6 +15,7 @@ import {
 } from '@/components/core';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateProfile } from '@/hooks/useMe';
+import { formatEmail } from '@/lib/email';
 import { formatPhone } from '@/lib/phone';
 import { showToast } from '@/lib/toast';
 
@@ -46,7 +47,7 @@ function DetailsForm({ user }: { user: User }): ReactElement {
       <Screen
         header={<DetailHeader title={t('details.title')} />}
         footer={
-          <Footer caption={user.role === 'customer' ? t('details.visibility') : undefined}>
+          <Footer>
             <Button label={t('details.save')} loading={isSubmitting} onPress={submitForm} />
           </Footer>
         }
@@ -54,6 +55,7 @@ function DetailsForm({ user }: { user: User }): ReactElement {
         {/* An operator is created from the command line, with no phone. */}
         <IdentityFields
           isPhoneRequired={user.phone !== null}
+          hint={user.role === 'customer' ? t('details.visibility') : undefined}
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />
@@ -62,7 +64,7 @@ function DetailsForm({ user }: { user: User }): ReactElement {
             icon="mail-outline"
             tone="neutral"
             label={t('details.email')}
-            description={user.email}
+            description={formatEmail(user.email)}
           />
         </RowGroup>
       </Screen>

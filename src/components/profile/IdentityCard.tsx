@@ -16,6 +16,7 @@ import {
 import { radii, sizes, spacing } from '@/constants';
 import { useIsOffline } from '@/hooks/useIsOnline';
 import { useMe } from '@/hooks/useMe';
+import { formatEmail } from '@/lib/email';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { formatPhone } from '@/lib/phone';
 
@@ -61,8 +62,8 @@ export function IdentityCard(): ReactElement {
           <Text variant="heading" numberOfLines={3}>
             {user.firstName} {user.lastName}
           </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {user.email}
+          <Text variant="caption" color="secondary">
+            {formatEmail(user.email)}
           </Text>
           {user.phone ? (
             <Text variant="caption" color="muted">

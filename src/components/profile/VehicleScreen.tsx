@@ -2,18 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/apis/vehicles';
 import {
   Button,
   Card,
+  ColourSwatch,
   ConfirmSheet,
   DetailHeader,
   Footer,
   IconButton,
-  Illustration,
   NumberPlate,
+  RingedIllustration,
   Screen,
   Text,
   UnsavedChangesGuard,
@@ -21,6 +22,7 @@ import {
 } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useLabels } from '@/hooks/useLabels';
 import { useDeleteVehicle, useSaveVehicle } from '@/hooks/useMe';
 import { showToast } from '@/lib/toast';
 import { EMPTY_VEHICLE, VEHICLE_FIELD_NAMES, type VehicleFormValues } from '@/lib/vehicles';
@@ -28,20 +30,34 @@ import { EMPTY_VEHICLE, VEHICLE_FIELD_NAMES, type VehicleFormValues } from '@/li
 import { UserLoader } from './UserLoader';
 import { VehicleFields } from './VehicleFields';
 
-function PlatePreview(): ReactElement {
+/** The vehicle as the shop's staff will see it. */
+function VehiclePreview(): ReactElement {
   const { t } = useTranslation('account');
   const isScreenNarrow = useIsScreenNarrow();
-  const plate = useWatch<VehicleFormValues, 'vehicle.plate'>({ name: 'vehicle.plate' }).trim();
+  const { getVehicleLabel } = useLabels();
+  const vehicle = useWatch<VehicleFormValues, 'vehicle'>({ name: 'vehicle' });
+  const plate = vehicle.plate.trim();
   return (
     <Card style={styles.preview}>
-      {plate ? (
-        <NumberPlate plate={plate.toUpperCase()} size={isScreenNarrow ? 'medium' : 'large'} />
+      <View style={styles.picture}>
+        {plate ? (
+          <NumberPlate plate={plate.toUpperCase()} size={isScreenNarrow ? 'medium' : 'large'} />
+        ) : (
+          <RingedIllustration name="oncoming-automobile" tone="action" size={sizes.heroRing} />
+        )}
+      </View>
+      {vehicle.colour ? (
+        <View style={styles.description}>
+          <ColourSwatch colour={vehicle.colour} />
+          <Text variant="label" style={styles.label}>
+            {getVehicleLabel(vehicle)}
+          </Text>
+        </View>
       ) : (
-        <Illustration name="oncoming-automobile" size={sizes.tile} />
+        <Text variant="caption" color="muted" align="center">
+          {t('vehicle.purpose')}
+        </Text>
       )}
-      <Text variant="caption" color="muted" align="center">
-        {t('vehicle.purpose')}
-      </Text>
     </Card>
   );
 }
@@ -103,7 +119,7 @@ function VehicleForm({ initialVehicle }: { initialVehicle?: Vehicle }): ReactEle
           </Footer>
         }
       >
-        <PlatePreview />
+        <VehiclePreview />
         <VehicleFields />
       </Screen>
       {vehicle && (
@@ -141,5 +157,9 @@ export function VehicleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingVertical: spacing.xl },
+  preview: { alignItems: 'center', gap: spacing.sm },
+  // One height for the illustration and the plate, so that the fields stay put while typing.
+  picture: { height: sizes.heroRing, maxWidth: '100%', justifyContent: 'center' },
+  description: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  label: { flexShrink: 1 },
 });

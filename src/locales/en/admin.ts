@@ -28,7 +28,7 @@ export const admin = {
     createdMessage: 'Now invite its staff.',
   },
   detail: {
-    title: 'Partner shop',
+    title: 'Partner',
     partnerSince: 'Partner since {{date}}',
     inviteFirst: 'Invite its staff. They set the hours and add the items.',
     staffCompletes: 'Its staff see what to do when they sign in.',
@@ -54,7 +54,7 @@ export const admin = {
     sentOn: 'Pending · sent {{date}}',
     resend: 'Resend invitation',
     revoke: 'Revoke invitation',
-    help: 'Resending emails a new code and cancels the previous one. Revoking cancels the code.',
+    help: 'Whether you resend or revoke it, the code already sent stops working.',
     revoked: 'Invitation revoked',
   },
   suspension: {

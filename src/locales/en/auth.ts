@@ -26,13 +26,13 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    subtitle: 'Free, with no fee on any order.',
+    subtitle: 'It’s free, and orders carry no fees.',
     action: 'Create account',
     signInInstead: 'Sign in with this email',
   },
   signIn: {
     title: 'Welcome back',
-    subtitle: 'One sign-in for drivers and shops.',
+    subtitle: 'Sign in as a customer or as shop staff.',
     action: 'Sign in',
     noAccount: 'New to Auvolant?',
     expiredTitle: 'You were signed out',

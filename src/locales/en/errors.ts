@@ -26,6 +26,8 @@ export const errors = {
     service_unavailable: 'The service is busy. Try again in a moment.',
     shop_busy: 'This shop is very busy right now. Try again in a few minutes.',
     shop_closed: 'This shop has just stopped taking orders.',
+    shop_limit_reached:
+      'The maximum number of partner shops is reached. Ask your administrator to raise it.',
     spreadsheet_too_large:
       'This workbook is too large. Keep only the sheet of products, or save it as CSV.',
     team_full: 'This shop has reached its limit of staff and invitations.',

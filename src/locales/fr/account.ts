@@ -12,7 +12,7 @@ export const account: typeof english = {
   details: {
     title: 'Nom et téléphone',
     email: 'E-mail de connexion',
-    visibility: 'Votre numéro n’est visible que pendant une commande.',
+    visibility: 'Le commerçant ne le voit que pendant une commande.',
     save: 'Enregistrer',
     saved: 'Coordonnées enregistrées',
   },
@@ -25,8 +25,8 @@ export const account: typeof english = {
   },
   language: {
     title: 'Langue',
-    subtitle: 'Application, notifications et e-mails',
-    device: 'Celle de mon téléphone',
+    subtitle: 'Appli, notifications et e-mails',
+    device: 'Langue du téléphone',
     names: { en: 'English', fr: 'Français' },
   },
   vehicle: {
@@ -50,10 +50,10 @@ export const account: typeof english = {
     deleteConfirm: 'Supprimer',
     deleted: 'Véhicule supprimé',
   },
-  export: { title: 'Exporter mes données', description: 'Tout votre compte, en un fichier' },
+  export: { title: 'Exporter mes données', description: 'Dans un seul fichier' },
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter de cet appareil ?',
+    title: 'Vous déconnecter de cet appareil ?',
     messages: {
       customer: 'Ce téléphone ne vous préviendra plus quand une commande sera prête.',
       merchant:

@@ -7,7 +7,8 @@ export const address: typeof english = {
   noMatchYet: 'Aucun résultat pour l’instant. Ajoutez le code postal et la ville.',
   searchFailed: 'La recherche d’adresse a échoué',
   mapLabel: 'Carte de l’emplacement du commerce',
-  mapUnavailable: 'Cet appareil n’a pas de carte\u00A0: le repère ne peut pas être déplacé ici.',
+  mapUnavailable:
+    'La carte est indisponible sur cet appareil\u00A0: le repère ne peut pas être déplacé.',
   confirmPin: 'Le repère est bien placé',
   precision: {
     houseNumber: 'Adresse exacte',

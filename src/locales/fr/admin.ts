@@ -33,7 +33,7 @@ export const admin: typeof english = {
     title: 'Commerce',
     partnerSince: 'Partenaire depuis le {{date}}',
     inviteFirst: 'Invitez son équipe\u00A0: elle indiquera les horaires et ajoutera les articles.',
-    staffCompletes: 'Son équipe voit les étapes restantes en se connectant.',
+    staffCompletes: 'Son équipe verra les étapes restantes en se connectant.',
   },
   staff: {
     title: 'Équipe',
@@ -47,7 +47,7 @@ export const admin: typeof english = {
     remove: 'Retirer de l’équipe',
     removeNamed: 'Retirer {{name}}',
     removeTitle: 'Retirer {{name}}\u00A0?',
-    removeHelp: 'Son compte est fermé et tous ses appareils sont aussitôt déconnectés.',
+    removeHelp: 'Son compte sera fermé et tous ses appareils aussitôt déconnectés.',
     removed: '{{name}} ne fait plus partie de l’équipe',
   },
   invitations: {
@@ -57,7 +57,7 @@ export const admin: typeof english = {
     sentOn: 'En attente depuis le {{date}}',
     resend: 'Renvoyer l’invitation',
     revoke: 'Annuler l’invitation',
-    help: 'Que vous renvoyiez ou annuliez l’invitation, le code déjà envoyé ne fonctionnera plus.',
+    help: 'Dans les deux cas, le code déjà envoyé ne fonctionnera plus.',
     revoked: 'Invitation annulée',
   },
   suspension: {

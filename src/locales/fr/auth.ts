@@ -29,34 +29,34 @@ export const auth: typeof english = {
   },
   signUp: {
     title: 'Créez votre compte',
-    subtitle: 'Gratuit, et aucun frais sur vos achats.',
+    subtitle: 'Sans abonnement ni frais.',
     action: 'Créer un compte',
     signInInstead: 'Se connecter avec cet e-mail',
   },
   signIn: {
     title: 'Ravis de vous revoir',
-    subtitle: 'Clients et commerçants se connectent ici.',
+    subtitle: 'Connectez-vous à votre compte.',
     action: 'Se connecter',
     noAccount: 'Première visite ?',
-    expiredTitle: 'Votre session a pris fin',
+    expiredTitle: 'Votre session a expiré',
     expiredMessage: 'Reconnectez-vous pour continuer.',
   },
   forgot: {
     title: 'Mot de passe oublié',
     subtitle:
-      'Indiquez l’e-mail de votre compte : vous recevrez un code pour en choisir un nouveau.',
+      'Indiquez l’e-mail de votre compte : vous recevrez un code pour choisir un nouveau mot de passe.',
     action: 'Recevoir un code',
     hasCode: 'J’ai déjà un code',
   },
   reset: {
-    title: 'Votre code arrive',
-    subtitle: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé.',
+    title: 'Vérifiez vos e-mails',
+    subtitle: 'Si un compte existe pour {{email}}, vous allez recevoir un code.',
     code: 'Code',
     codeHint:
       'Ce code à 8 chiffres est valable 30 minutes. Rien reçu\u00A0? Regardez dans vos indésirables.',
     action: 'Changer le mot de passe',
     resend: 'Renvoyer un code',
-    resent: 'Un nouveau code arrive',
+    resent: 'Nouveau code envoyé',
     done: 'Mot de passe modifié',
   },
   invitation: {

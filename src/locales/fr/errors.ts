@@ -3,7 +3,7 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   codes: {
     already_invited:
-      'Cette adresse a déjà une invitation pour un autre commerce. Annulez-la d’abord.',
+      'Cette personne est déjà invitée par un autre commerce. Annulez d’abord cette invitation.',
     camera_permission_denied:
       'Autorisez l’appareil photo dans les réglages du téléphone pour prendre une photo.',
     capture_declined: 'La banque du client a refusé le paiement.',
@@ -30,15 +30,17 @@ export const errors: typeof english = {
       'Votre banque n’a pas répondu à temps. Rien n’a été débité. Réessayez ou payez à la voiture.',
     service_unavailable: 'Le service est très sollicité. Réessayez dans un instant.',
     shop_busy: 'Ce commerce a trop de commandes en cours. Réessayez dans quelques minutes.',
-    shop_closed: 'Ce commerce vient de fermer les commandes.',
+    shop_closed: 'Ce commerce ne prend plus de commandes pour le moment.',
+    shop_limit_reached:
+      'Le nombre maximal de commerces est atteint. Demandez à votre administrateur de l’augmenter.',
     spreadsheet_too_large:
       'Ce classeur est trop lourd. Ne gardez que la feuille des produits, ou enregistrez-le en CSV.',
     team_full: 'Ce commerce a atteint sa limite de membres et d’invitations.',
     too_many_open_orders:
-      'Vous avez trop de commandes en cours. Retirez-en ou annulez-en une d’abord.',
+      'Vous avez trop de commandes en cours. Commencez par en retirer ou en annuler une.',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
     too_many_rows: 'Ce fichier dépasse 20\u00A0000 lignes.',
-    unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
+    unauthorized: 'Votre session a expiré. Reconnectez-vous.',
     unknown: 'Un problème est survenu. Veuillez réessayer.',
     unsupported_spreadsheet:
       'Enregistrez-le en CSV ou Excel (.xlsx), sans mot de passe, puis réessayez.',

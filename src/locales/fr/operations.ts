@@ -4,7 +4,7 @@ export const operations: typeof english = {
   call: 'Appeler {{name}}',
   overview: {
     title: 'Activité',
-    subtitle: 'Les commerces à surveiller d’abord',
+    subtitle: 'Les cas urgents en premier',
     search: 'Nom ou adresse',
     needsAttention: 'À surveiller',
     otherShops: 'Rien à signaler',
@@ -45,8 +45,9 @@ export const operations: typeof english = {
     promptTitle: 'Retrouver une commande',
     promptMessage:
       'Saisissez les {{length}}\u00A0caractères de son numéro pour voir son historique et son paiement.',
-    notFoundTitle: 'Aucune commande {{number}}',
+    notFoundTitle: 'Commande {{number}} introuvable',
     notFoundMessage: 'Vérifiez le numéro auprès du client ou du commerçant.',
+    tryAgain: 'Saisir un autre numéro',
     orderedBy: 'Commandée par {{name}}',
     deletedAccount: 'Compte supprimé',
     paymentReference: 'Référence du paiement',
