@@ -23,6 +23,10 @@ const VEHICLES = [
   { plate: '1234 XY 75', colour: 'white' },
   { plate: 'GH-456-JK', colour: 'red', model: 'Twingo' },
   { plate: 'LM-789-NP', colour: 'silver', model: '208' },
+  ...['AA', 'BB', 'CC', 'DD', 'EE'].map((letters) => ({
+    plate: `${letters}-100-ZZ`,
+    colour: 'grey',
+  })),
 ];
 
 test('account: profile', async ({ openApp, capture, t }) => {
@@ -52,7 +56,17 @@ test('account: profile', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('account:password.consequence'))).toBeVisible();
   await capture(page, 'account-password');
 
+  await fillFields(page, {
+    [t('account:password.current')]: 'incorrect1',
+    [t('auth:fields.newPassword')]: 'another2horse',
+    [t('auth:fields.passwordConfirmation')]: 'another2horse',
+  });
+  await clickButton(page, t('account:password.save'));
+  await expect(page.getByText(t('errors:fields.wrong_password'))).toBeVisible();
+  await capture(page, 'account-password-refused');
+
   await clickButton(page, t('core:back'));
+  await clickButton(page, t('core:discard.confirm'));
   await clickButton(page, t('account:vehicle.add'));
   await expect(page.getByText(t('account:vehicle.plate'), { exact: true })).toBeVisible();
   await capture(page, 'vehicle-new');
@@ -82,6 +96,11 @@ test('account: states', async ({ openApp, capture, t }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'profile-loading');
 
+  await clickButton(page, t('account:details.title'));
+  await expect(page.getByRole('button', { name: t('core:back') })).toBeVisible();
+  await capture(page, 'account-details-loading');
+
+  await clickButton(page, t('core:back'));
   const restoreProfile = await failRequests(page, /^\/me$/);
   await releaseProfile();
   await page.reload();
@@ -92,8 +111,13 @@ test('account: states', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('core:loadFailed'), { exact: true })).toBeVisible();
   await capture(page, 'account-details-error');
 
+  const restoreConnection = await goOffline(page);
+  await expect(page.getByText(t('core:checkConnection'))).toBeVisible();
+  await capture(page, 'account-details-offline');
+
   await restoreProfile();
-  await clickButton(page, t('core:retry'));
+  await restoreConnection();
+  await expect(page.getByText(t('account:details.email'))).toBeVisible();
   await clickButton(page, t('core:back'));
   await expect(page.getByText(t('account:vehicle.purpose'))).toBeVisible();
   await capture(page, 'profile-no-vehicle');
@@ -110,6 +134,11 @@ test('account: states', async ({ openApp, capture, t }) => {
   await expect(page.getByText(LONG_NAME.lastName)).toBeVisible();
   await capture(page, 'profile-extremes');
 
+  await page
+    .getByText(t('account:vehicle.limit', { limit: VEHICLES.length }))
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'profile-vehicle-limit');
+
   await clickButton(page, t('account:deletion.title'));
   await expect(page.getByText(t('account:deletion.warning'))).toBeVisible();
   await capture(page, 'account-delete');
@@ -122,13 +151,18 @@ test('account: states', async ({ openApp, capture, t }) => {
 });
 
 test('account: staff and operator', async ({ openApp, capture, t }) => {
-  const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/account' });
+  const account = await signInSeededAccount('merchant');
+  const page = await openApp({ account, path: '/account' });
   await expect(page.getByText(t('account:roles.merchant'))).toBeVisible();
   await capture(page, 'staff-account');
 
   await clickButton(page, t('account:deletion.title'));
   await expect(page.getByText(t('account:deletion.staff.kept'))).toBeVisible();
   await capture(page, 'staff-account-delete');
+
+  const boardPage = await openApp({ account, permissions: ['geolocation'] });
+  await expect(boardPage.getByText(t('common:notifications.deniedTitle'))).toBeVisible();
+  await capture(boardPage, 'notifications-denied');
 
   const operatorPage = await openApp({
     account: await signInSeededAccount('operator'),

@@ -113,9 +113,13 @@ test('entry: not found and crash', async ({ openApp, capture, t }) => {
 
   // The crash is deliberate: its log is expected, and a release build has no error overlay.
   page.removeAllListeners('console').removeAllListeners('pageerror');
-  await answerRequests(page, /^\/me$/, {});
+  const restoreProfile = await answerRequests(page, /^\/me$/, {});
   await page.goto('/profile');
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none; }' });
   await expect(page.getByText(t('common:crash.message'))).toBeVisible();
   await capture(page, 'crash');
+
+  await restoreProfile();
+  await clickButton(page, t('core:retry'));
+  await expect(page.getByRole('tab', { name: t('common:tabs.profile') })).toBeVisible();
 });

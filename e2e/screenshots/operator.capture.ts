@@ -12,9 +12,11 @@ import {
   placeOrder,
   signInSeededAccount,
 } from '../support/api';
+import { scrollBy } from './controls';
 import { test } from './fixtures';
-import { answerRequests, failRequests, goOffline, holdRequests } from './network';
+import { answerRequests, editResponses, failRequests, goOffline, holdRequests } from './network';
 import {
+  addExpiredInvitation,
   buildLargeOverview,
   buildLargePartnerPage,
   LONG_SHOP_NAME,
@@ -22,6 +24,8 @@ import {
 } from './operatorData';
 
 const PARTNERS_PATH = /^\/admin\/shops$/;
+const PARTNER_PATH = /^\/admin\/shops\/[^/]+$/;
+const ADDRESSES_PATH = /^\/addresses/;
 const OVERVIEW_PATH = /^\/admin\/overview$/;
 const LOOKUP_PATH = /^\/admin\/orders\//;
 const EMPTY_PARTNER_PAGE = { items: [], nextCursor: null, activeCount: 0, suspendedCount: 0 };
@@ -126,11 +130,35 @@ test('operator: new shop', async ({ openApp, capture, t }) => {
   await capture(page, 'partner-suspended');
 });
 
+test('operator: refusals', async ({ openApp, capture, t }) => {
+  const account = await signInSeededAccount('operator');
+  const page = await openApp({ account, path: '/partner/new' });
+  await fillFields(page, { [t('address:label')]: 'Chemin introuvable' });
+  await expect(page.getByText(t('address:noMatchYet'))).toBeVisible();
+  await capture(page, 'shop-form-no-address');
+
+  await failRequests(page, ADDRESSES_PATH);
+  await fillFields(page, { [t('address:label')]: '8 rue Royale, Lille' });
+  await expect(page.getByText(t('address:searchFailed'))).toBeVisible();
+  await capture(page, 'shop-form-search-failed');
+
+  const partnerPage = await openApp({ account });
+  await editResponses(partnerPage, PARTNER_PATH, addExpiredInvitation);
+  await partnerPage.getByRole('button', { name: /^Boucherie Morel/ }).click();
+  await partnerPage.getByText(t('admin:invitations.expired')).scrollIntoViewIfNeeded();
+  await capture(partnerPage, 'partner-expired-invitation');
+
+  await clickButton(partnerPage, t('admin:staff.invite'));
+  await fillFields(partnerPage, { [t('admin:staff.email')]: account.user.email });
+  await clickButton(partnerPage, t('admin:staff.send'));
+  await expect(partnerPage.getByText(t('errors:fields.email_taken'))).toBeVisible();
+  await capture(partnerPage, 'invite-sheet-refused');
+});
+
 test('operator: partner', async ({ openApp, capture, t }) => {
   const page = await openApp({ account: await signInSeededAccount('operator') });
-  const partnerPath = /^\/admin\/shops\/[^/]+$/;
   await page.getByRole('searchbox').fill('Garnier');
-  const releasePartner = await holdRequests(page, partnerPath);
+  const releasePartner = await holdRequests(page, PARTNER_PATH);
   await page.getByRole('button', { name: /^Maison Garnier/ }).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'partner-loading');
@@ -154,7 +182,7 @@ test('operator: partner', async ({ openApp, capture, t }) => {
   await capture(page, 'partner-offline');
 
   await reconnect();
-  await failRequests(page, partnerPath);
+  await failRequests(page, PARTNER_PATH);
   await clickButton(page, t('core:back'));
   await clickButton(page, t('core:clearSearch'));
   await page.getByRole('button', { name: /^Boucherie Morel/ }).click();
@@ -199,6 +227,9 @@ test('operator: overview', async ({ openApp, capture, t }) => {
   await clickTab(page, t('operations:periods.month'));
   await expect(page.getByText(LONG_SHOP_NAME).first()).toBeVisible();
   await capture(page, 'overview-extremes');
+
+  await scrollBy(page, 560);
+  await capture(page, 'overview-extremes-scrolled');
 });
 
 test('operator: look-up', async ({ openApp, capture, t }) => {
@@ -211,6 +242,10 @@ test('operator: look-up', async ({ openApp, capture, t }) => {
   const page = await openApp({ account: await signInSeededAccount('operator'), path: '/lookup' });
   await expect(page.getByText(t('operations:lookup.promptTitle'))).toBeVisible();
   await capture(page, 'lookup');
+
+  await page.getByRole('searchbox').fill('K7M2P99');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'lookup-too-long');
 
   await page.getByRole('searchbox').fill('ZZZZZZ');
   await expect(page.getByText(t('operations:lookup.notFoundMessage'))).toBeVisible();

@@ -1,6 +1,6 @@
 /** Content at the extremes for the account and operator screens. */
 import type { Overview, ShopOverview } from '@/apis/operations';
-import type { PartnerPage } from '@/apis/partners';
+import type { PartnerDetail, PartnerPage } from '@/apis/partners';
 
 import { callApi, signInSeededAccount } from '../support/api';
 
@@ -51,6 +51,16 @@ export function buildLargeOverview({ shops }: Overview): Overview {
       ...ATTENTION_FIGURES[index],
     })),
   };
+}
+
+export function addExpiredInvitation(partner: PartnerDetail): PartnerDetail {
+  const invitation = {
+    id: 'invitation-1',
+    email: 'margaux.morel@example.com',
+    sentAt: '2020-01-01T09:00:00Z',
+    expiresAt: '2020-01-08T09:00:00Z',
+  };
+  return { ...partner, invitations: [invitation] };
 }
 
 /** Keeps a shop that a capture created out of the customer's screenshots. */
