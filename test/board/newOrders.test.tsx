@@ -171,6 +171,16 @@ describe('refusing', () => {
     await waitFor(() => expect(listCardLabels()).toEqual([]));
   });
 
+  test('a common reason is sent in the language of the customer', async () => {
+    const request = mockOrderChange(REFUSE_ROUTE, buildOrder({ status: 'refused' }));
+    await renderBoard([buildOrder({ customer: { ...buildOrder().customer, language: 'fr' } })]);
+
+    await pressButton('Refuse');
+    await pressButton('Out of stock');
+
+    await waitForRequestBody(request, { reason: 'Rupture de stock' });
+  });
+
   test('a typed reason is sent', async () => {
     const request = mockOrderChange(REFUSE_ROUTE, buildOrder({ status: 'refused' }));
     await renderBoard([buildOrder()]);

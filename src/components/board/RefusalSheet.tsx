@@ -45,11 +45,11 @@ export function RefusalSheet({ order, visible, onClose }: OrderSheetProps): Reac
     >
       <RowGroup title={t('refusal.commonReasons')}>
         {COMMON_REASONS.map(({ key, icon }) => {
-          const reason = t(`refusal.reasons.${key}`);
+          const reason = t(`refusal.reasons.${key}`, { lng: order.customer.language });
           return (
             <Row
               key={key}
-              label={reason}
+              label={t(`refusal.reasons.${key}`)}
               icon={icon}
               tone="neutral"
               trailing={
