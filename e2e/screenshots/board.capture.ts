@@ -1,4 +1,5 @@
 import type { Order } from '@/apis/orders';
+import type { Shop } from '@/apis/shops';
 
 import { clickButton } from '../support/accountForms';
 import { type Account, callApi, createCustomer, signInSeededAccount } from '../support/api';
@@ -12,10 +13,11 @@ import {
   suspendShop,
   updateShop,
 } from './merchant';
-import { answerRequests, failRequests, goOffline, holdRequests } from './network';
+import { answerRequests, editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const TABLET_VIEWPORT = { width: 1180, height: 820 };
 const BOARD_PATH = /^\/shops\/.+\/board$/;
+const SHOP_PATH = /^\/shops\/[^/]+$/;
 const CARD_PAYMENT = { paymentMethod: 'card_in_app', paymentToken: 'test_approve' };
 const CLIO = { plate: 'AB-123-CD', colour: 'blue', model: 'Clio' };
 const KANGOO = { plate: 'GH-482-KL', colour: 'white', model: 'Kangoo' };
@@ -178,6 +180,24 @@ test.describe('the seeded shop', () => {
     await capture(page, 'board-offline');
   });
 
+  test('board payment notices', async ({ openApp, capture, t }) => {
+    const page = await openApp({ account: merchant, path: 'about:blank' });
+    let changes: Partial<Order> = { captureDeclineReason: 'insufficient_funds' };
+    await editResponses<{ items: Order[] }>(page, BOARD_PATH, ({ items }) => ({
+      items: items
+        .filter((order) => order.customer.firstName === 'Louis')
+        .map((order) => ({ ...order, ...changes })),
+    }));
+    await page.goto('/');
+    await page.getByText(t('board:card.captureDeclined')).scrollIntoViewIfNeeded();
+    await capture(page, 'board-capture-declined');
+
+    changes = { isAcceptancePending: true };
+    await waitForText(page, t('board:card.acceptancePending'));
+    await capture(page, 'board-capture-pending');
+    await page.unrouteAll({ behavior: 'wait' });
+  });
+
   test('board on a tablet', async ({ openApp, capture, t }) => {
     const page = await openApp({ account: merchant, viewport: TABLET_VIEWPORT });
     await waitForText(page, t('board:connection.live'));
@@ -206,6 +226,27 @@ test('board notices', async ({ openApp, capture, t }) => {
   await suspendShop(merchant);
   await waitForText(page, t('settings:suspension.title'));
   await capture(page, 'board-suspended');
+});
+
+test('board warnings', async ({ openApp, capture, t }) => {
+  const merchant = await signInSeededAccount('merchant');
+  const page = await openApp({ account: merchant, path: 'about:blank', permissions: [] });
+  await page.goto('/');
+  await waitForText(page, t('common:notifications.deniedTitle'));
+  await capture(page, 'board-notifications-denied');
+
+  await page.context().grantPermissions(['notifications']);
+  await editResponses<Shop>(page, SHOP_PATH, (shop) => ({
+    ...shop,
+    isOpen: false,
+    acceptingOrders: false,
+    closedReason: 'not_accepting',
+    pauseReason: 'expired_orders',
+  }));
+  await page.reload();
+  await waitForText(page, t('board:notices.selfPaused'));
+  await capture(page, 'board-self-paused');
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('board pause', async ({ openApp, capture, t }) => {

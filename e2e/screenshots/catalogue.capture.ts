@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { clickButton, fillFields } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
 import { findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import { closeSheet, createEmptyShop, suspendShop } from './merchant';
+import { choosePhoto, closeSheet, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const CATALOGUE_PATH = /\/catalogue$/;
@@ -61,7 +63,11 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await closeSheet(page);
   await scrollBy(page, 2000);
   await capture(page, 'item-end');
+  await clickButton(page, t('catalogue:form.addPhoto'));
+  await choosePhoto(page, t('core:choosePhoto'));
+  await capture(page, 'item-photo');
   await clickButton(page, t('core:back'));
+  await clickButton(page, t('core:discard.confirm'));
 
   await page.getByRole('searchbox').fill('Kouign-amann');
   await capture(page, 'catalogue-no-match');
@@ -77,6 +83,12 @@ test('catalogue', async ({ openApp, capture, t }) => {
 
   await pressButton(page, t('catalogue:categories.title'));
   await capture(page, 'categories');
+  await clickButton(page, t('catalogue:reorder.open'));
+  await clickButton(page, t('catalogue:reorder.moveUp', { name: 'Viennoiseries' }));
+  await capture(page, 'category-order');
+  await clickButton(page, t('core:back'));
+  await clickButton(page, t('core:discard.confirm'));
+
   await clickButton(page, t('catalogue:categories.new'));
   await capture(page, 'category-name');
   await closeSheet(page);
@@ -136,6 +148,12 @@ test('new catalogue', async ({ openApp, capture, t }) => {
   await waitForText(page, t('catalogue:empty.title'));
   await capture(page, 'catalogue-empty');
 
+  await clickButton(page, t('catalogue:tools.title'));
+  await pressButton(page, t('catalogue:categories.title'));
+  await waitForText(page, t('catalogue:categories.emptyTitle'));
+  await capture(page, 'categories-empty');
+  await clickButton(page, t('core:back'));
+
   await clickButton(page, t('catalogue:empty.action'));
   await fillFields(page, { [t('catalogue:fields.price')]: '3,805' });
   await clickButton(page, t('catalogue:form.create'));
@@ -156,4 +174,8 @@ test('new catalogue', async ({ openApp, capture, t }) => {
   await clickButton(page, t('catalogue:backToCatalogue'));
   await waitForText(page, LONGEST_ITEM_NAME);
   await capture(page, 'catalogue-largest');
+
+  await page.goto(`/item/${randomUUID()}`);
+  await waitForText(page, t('catalogue:missing.title'));
+  await capture(page, 'item-missing');
 });

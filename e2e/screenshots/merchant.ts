@@ -1,14 +1,18 @@
 /** Test data and navigation that the captures of the staff's screens share. */
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import type { Catalogue } from '@/apis/catalogue';
 import type { Order } from '@/apis/orders';
 
 import { type Account, callApi, createShop, signInSeededAccount } from '../support/api';
+import { pressButton } from './controls';
 
 const LONGEST_SHOP_NAME = 'Aux Délices de la Presqu’île, épicerie fine depuis 1921';
+const PHOTO_SUBJECT_PATH = path.join(__dirname, '../../assets/illustrations/bread.webp');
 
 export interface LineDraft {
   name: string;
@@ -65,6 +69,19 @@ export async function orderItems(
       ...overrides,
     },
   });
+}
+
+/** Answers the picker that `buttonName` opens. */
+export async function choosePhoto(page: Page, buttonName: string): Promise<void> {
+  const buffer = await sharp(PHOTO_SUBJECT_PATH)
+    .flatten({ background: 'linen' })
+    .resize(800, 600)
+    .jpeg()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 export async function closeSheet(page: Page): Promise<void> {

@@ -1,11 +1,27 @@
+import type { Sales } from '@/apis/sales';
+
 import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
 import { findControl, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
 import { closeSheet, createEmptyShop, suspendShop } from './merchant';
-import { failRequests, goOffline, holdRequests } from './network';
+import { editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const SALES_PATH = /\/sales(\/orders)?$/;
+
+/** Keeps the dates of `sales`, with a total of six digits. */
+function enlargeSales(sales: Sales): Sales {
+  return {
+    ...sales,
+    totalCents: 24_868_040,
+    orderCount: 1864,
+    cardInApp: { totalCents: 14_448_020, orderCount: 1040 },
+    payAtCar: { totalCents: 10_420_020, orderCount: 824 },
+    medianWaitSeconds: 750,
+    days: sales.days.map((day, index) => ({ ...day, totalCents: 2_652_577 + index * 300_000 })),
+    bestSellers: [{ itemId: 'largest', name: 'Pièce montée', qty: 1204, totalCents: 10_836_000 }],
+  };
+}
 
 test('sales', async ({ openApp, capture, t }) => {
   const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/sales' });
@@ -40,6 +56,18 @@ test('sales', async ({ openApp, capture, t }) => {
   await scrollBy(page, -2000);
   await waitForText(page, t('core:offline'));
   await capture(page, 'sales-offline');
+});
+
+test('largest sales', async ({ openApp, capture, t }) => {
+  const merchant = await signInSeededAccount('merchant');
+  const page = await openApp({ account: merchant, path: 'about:blank' });
+  await editResponses(page, SALES_PATH, enlargeSales);
+  await page.goto('/sales');
+  await waitForText(page, t('sales:takings'));
+  await capture(page, 'sales-largest');
+  await scrollBy(page, 560);
+  await capture(page, 'sales-largest-middle');
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('first sales', async ({ openApp, capture, t }) => {

@@ -4,7 +4,7 @@ import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
 import { findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import { closeSheet, createEmptyShop, suspendShop } from './merchant';
+import { choosePhoto, closeSheet, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const SHOP_PATH = /^\/shops\/[^/]+$/;
@@ -84,4 +84,14 @@ test('first settings', async ({ openApp, capture, t }) => {
   await pressButton(page, t('settings:closures.confirm', { dates: '' }));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await capture(page, 'shop-closures');
+  await pressButton(page, t('settings:closures.remove', { dates: '' }));
+  await capture(page, 'shop-closures-removal');
+  await closeSheet(page);
+  await clickButton(page, t('core:back'));
+
+  await pressButton(page, t('settings:cover.title'));
+  await choosePhoto(page, t('core:choosePhoto'));
+  await expect(findControl(page, 'button', t('settings:cover.title'))).toBeEnabled();
+  await scrollBy(page, 2000);
+  await capture(page, 'settings-photo');
 });
