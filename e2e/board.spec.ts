@@ -21,13 +21,13 @@ test('an order placed while the board is offline appears on reconnection', async
   const board = await openApp({ account: shop.merchant });
   await waitUntilLive(board);
   await board.context().setOffline(true);
-  await expect(board.getByText('Offline: new orders cannot reach you')).toBeVisible();
+  await expect(board.getByText('Offline: no orders can reach you')).toBeVisible();
   const order = await placeOrder(await createCustomer(), shop);
 
   await board.context().setOffline(false);
 
   await expect(board.getByRole('group', { name: order.number })).toBeVisible();
-  await expect(board.getByText('Offline: new orders cannot reach you')).toBeHidden();
+  await expect(board.getByText('Offline: no orders can reach you')).toBeHidden();
 });
 
 test('accepting a stale card of a cancelled order captures nothing', async ({ openApp }) => {

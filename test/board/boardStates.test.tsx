@@ -76,7 +76,7 @@ describe('connection', () => {
 
     act(() => setLiveStatus('disconnected'));
 
-    expect(screen.getByText('Disconnected from live updates')).toBeOnTheScreen();
+    expect(screen.getByText('Unstable connection')).toBeOnTheScreen();
   });
 
   test('a device with no network warns that orders cannot arrive', async () => {
@@ -84,7 +84,7 @@ describe('connection', () => {
 
     act(() => onlineManager.setOnline(false));
 
-    expect(screen.getByText('Offline: new orders cannot reach you')).toBeOnTheScreen();
+    expect(screen.getByText('Offline: no orders can reach you')).toBeOnTheScreen();
   });
 
   test('a failed poll warns and keeps the cards', async () => {
@@ -93,7 +93,7 @@ describe('connection', () => {
 
     await advanceTime(16_000);
 
-    expect(screen.getByText('Offline: new orders cannot reach you')).toBeOnTheScreen();
+    expect(screen.getByText('Offline: no orders can reach you')).toBeOnTheScreen();
     expect(listCardLabels()).toHaveLength(1);
   });
 

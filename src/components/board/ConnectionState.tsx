@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Text } from '@/components/core';
+import { Banner, Text, useIsTextLarge } from '@/components/core';
 import { radii, spacing, type Tone, tones } from '@/constants';
 import { useBoardOrders } from '@/hooks/useBoard';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -42,6 +42,9 @@ export function ConnectionWarning(): ReactElement | null {
   const { formatTime } = useFormatters();
   const { dataUpdatedAt, refetch } = useBoardOrders();
   const isStreamDown = useLiveStatus() === 'disconnected';
+  // The warning does not scroll, so with large text its message would displace the orders.
+  const hasMessage = !useIsTextLarge();
+  const lastUpdate = t('core:lastUpdatedAt', { time: formatTime(dataUpdatedAt) });
 
   if (useIsServerUnreachable()) {
     return (
@@ -49,8 +52,8 @@ export function ConnectionWarning(): ReactElement | null {
         icon="cloud-off"
         tone="danger"
         title={t('connection.offlineTitle')}
-        message={t('core:lastUpdatedAt', { time: formatTime(dataUpdatedAt) })}
-        action={{ label: t('core:retry'), onPress: () => refetch() }}
+        message={hasMessage ? lastUpdate : undefined}
+        action={{ label: t('core:retry'), compactIcon: 'refresh', onPress: () => refetch() }}
         style={styles.banner}
       />
     );
@@ -61,7 +64,7 @@ export function ConnectionWarning(): ReactElement | null {
       icon="sync-problem"
       tone="gold"
       title={t('connection.delayedTitle')}
-      message={t('connection.delayedMessage')}
+      message={hasMessage ? t('connection.delayedMessage') : undefined}
       style={styles.banner}
     />
   );

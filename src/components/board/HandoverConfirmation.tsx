@@ -48,8 +48,6 @@ export function HandoverConfirmation({
 
 const styles = StyleSheet.create({
   overlay: {
-    // Also covers the counts, which rise above the tabs.
-    top: -spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,

@@ -7,11 +7,17 @@ import { useIsScreenNarrow, useIsTextLarge } from './breakpoints';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export interface LabelledAction {
   label: string;
   onPress: () => unknown;
+}
+
+interface BannerAction extends LabelledAction {
+  /** Replaces the label where it has no room, so that the button needs no line of its own. */
+  compactIcon?: IconName;
 }
 
 interface BannerProps {
@@ -20,7 +26,7 @@ interface BannerProps {
   message?: string;
   tone?: Tone;
   /** A text button at the end. */
-  action?: LabelledAction;
+  action?: BannerAction;
   /** Makes the whole banner a button with a chevron. Use it or `action`, not both. */
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -36,26 +42,42 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const isTextLarge = useIsTextLarge();
-  const isActionStacked = useIsScreenNarrow() || isTextLarge;
-  const actionButton = action && (
-    <Button
-      {...action}
-      variant="ghost"
-      size="small"
-      style={isActionStacked ? styles.stackedAction : styles.action}
-    />
-  );
+  const isCompact = useIsScreenNarrow() || isTextLarge;
+  const isActionStacked = isCompact && !action?.compactIcon;
+
+  function renderAction({
+    label,
+    onPress: onActionPress,
+    compactIcon,
+  }: BannerAction): ReactElement {
+    if (isCompact && compactIcon) {
+      return <IconButton icon={compactIcon} label={label} onPress={onActionPress} />;
+    }
+    return (
+      <Button
+        label={label}
+        onPress={onActionPress}
+        variant="ghost"
+        size="small"
+        style={isActionStacked ? styles.stackedAction : styles.action}
+      />
+    );
+  }
+
+  const actionButton = action && renderAction(action);
   return (
     <Card tone={tone} onPress={onPress} aria-live="polite" style={[styles.banner, style]}>
-      <Icon
-        name={icon}
-        size={sizes.iconLarge}
-        color={tone === 'neutral' ? 'gold' : tones[tone].text}
-      />
+      {!isTextLarge && (
+        <Icon
+          name={icon}
+          size={sizes.iconLarge}
+          color={tone === 'neutral' ? 'gold' : tones[tone].text}
+        />
+      )}
       <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant={isCompact ? 'label' : 'bodyStrong'}>{title}</Text>
         {message ? (
-          <Text variant="caption" color="muted">
+          <Text variant={isTextLarge ? 'small' : 'caption'} color="muted">
             {message}
           </Text>
         ) : null}

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/constants';
+import { colors, radii, spacing, typography } from '@/constants';
 
 import { Text } from './Text';
+
+/** A French plate has 9 characters. One longer than this is drawn smaller, to keep its width. */
+const MAX_FULL_SIZE_LENGTH = 10;
 
 const SIZES = {
   small: {
@@ -32,6 +35,7 @@ interface NumberPlateProps {
 export function NumberPlate({ plate, size = 'small' }: NumberPlateProps): ReactElement {
   const { t } = useTranslation('core');
   const { height, bandWidth, text, country, borderRadius } = SIZES[size];
+  const fontSize = typography[text].fontSize * Math.min(1, MAX_FULL_SIZE_LENGTH / plate.length);
   return (
     <View accessible role="img" aria-label={t('numberPlate', { plate })} style={styles.container}>
       <View style={[styles.plate, { height, borderRadius }]}>
@@ -47,7 +51,7 @@ export function NumberPlate({ plate, size = 'small' }: NumberPlateProps): ReactE
           allowFontScaling={false}
           adjustsFontSizeToFit
           numberOfLines={1}
-          style={[styles.number, { marginHorizontal: bandWidth / 2 }]}
+          style={[styles.number, { fontSize, marginHorizontal: bandWidth / 2 }]}
         >
           {plate}
         </Text>

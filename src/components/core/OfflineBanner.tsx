@@ -30,7 +30,7 @@ export function OfflineBanner({ updatedAt, onRetry, style }: OfflineBannerProps)
       icon="cloud-off"
       title={t('offline')}
       message={updatedAt ? describeUpdate(updatedAt) : undefined}
-      action={{ label: t('retry'), onPress: onRetry }}
+      action={{ label: t('retry'), compactIcon: 'refresh', onPress: onRetry }}
       style={style}
     />
   );

@@ -4,19 +4,21 @@ import {
   ScrollView,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import { colors, durations, radii, sizes, spacing } from '@/constants';
 
-import { useIsTextLarge } from './breakpoints';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** From this many segments, labels are smaller and counts sit on the corners, to fit 320 points. */
+/** From this many segments, labels are smaller. */
 const COMPACT_SEGMENT_COUNT = 4;
+/** The window width that compact segments need for a count beside each label, at 100% text. */
+const MIN_INLINE_COUNTS_WIDTH = 375;
 /** Keeps every segment in view with large system text. */
 const MAX_LABEL_SCALE = 1.3;
 
@@ -33,12 +35,28 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-function Indicator({ x, width }: LayoutRectangle): ReactElement {
+function Indicator({ layout, isTall }: { layout: LayoutRectangle; isTall: boolean }): ReactElement {
+  const { x, width } = layout;
   const position = useAnimatedStyle(() => ({
     width: withTiming(width, { duration: durations.normal }),
     transform: [{ translateX: withTiming(x, { duration: durations.normal }) }],
   }));
-  return <Animated.View style={[styles.indicator, position]} />;
+  return <Animated.View style={[styles.indicator, isTall && styles.tallIndicator, position]} />;
+}
+
+function CountBadge({ count }: { count: number }): ReactElement {
+  return (
+    <View style={[styles.count, count > 0 && styles.filledCount]}>
+      <Text
+        variant="smallStrong"
+        color={count > 0 ? 'onBright' : 'onAction'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        tabular
+      >
+        {count}
+      </Text>
+    </View>
+  );
 }
 
 /** Scrolls sideways when the labels are still wider than the screen. */
@@ -50,15 +68,19 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
-  const isTextLarge = useIsTextLarge();
-  const isCompact = !isTextLarge && options.length >= COMPACT_SEGMENT_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const isCompact = options.length >= COMPACT_SEGMENT_COUNT;
+  const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
+  const areCountsStacked = isCompact && width < MIN_INLINE_COUNTS_WIDTH * labelScale;
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    if (!isTextLarge || !selectedLayout) return;
+    if (!selectedLayout) return;
     // The margin shows that there is a segment before the selected one.
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedLayout.x - sizes.touchTarget, 0) });
-  }, [isTextLarge, selectedLayout]);
+    const x = Math.max(selectedLayout.x - sizes.touchTarget, 0);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedLayout]);
 
   return (
     <View style={style}>
@@ -70,8 +92,8 @@ export function SegmentedControl<Value extends string>({
         style={styles.scrollView}
         contentContainerStyle={styles.scrollContent}
       >
-        <View role="tablist" style={styles.track}>
-          {selectedLayout && <Indicator {...selectedLayout} />}
+        <View role="tablist" style={[styles.track, areCountsStacked && styles.tallTrack]}>
+          {selectedLayout && <Indicator layout={selectedLayout} isTall={areCountsStacked} />}
           {options.map((option) => (
             <Touchable
               key={option.value}
@@ -86,6 +108,7 @@ export function SegmentedControl<Value extends string>({
                 styles.segment,
                 options.length > 2 && styles.narrowSegment,
                 isCompact && styles.compactSegment,
+                areCountsStacked && styles.stackedSegment,
               ]}
             >
               <Text
@@ -95,18 +118,8 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </Text>
-              {option.count ? (
-                <View style={[styles.count, isCompact && styles.cornerCount]}>
-                  <Text
-                    variant="smallStrong"
-                    color="onBright"
-                    maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                    tabular
-                  >
-                    {option.count}
-                  </Text>
-                </View>
-              ) : null}
+              {/* A stacked zero keeps the labels on one line. */}
+              {option.count || areCountsStacked ? <CountBadge count={option.count ?? 0} /> : null}
             </Touchable>
           ))}
         </View>
@@ -116,9 +129,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // The padding keeps the corner counts inside the scroll view, which clips its content.
-  scrollView: { flexGrow: 0, marginTop: -spacing.xs },
-  scrollContent: { flexGrow: 1, paddingTop: spacing.xs },
+  scrollView: { flexGrow: 0 },
+  scrollContent: { flexGrow: 1 },
   track: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -126,6 +138,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
   },
+  tallTrack: { borderRadius: radii.tile },
   indicator: {
     position: 'absolute',
     top: spacing.xxs,
@@ -134,6 +147,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.action,
   },
+  tallIndicator: { borderRadius: radii.input },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -145,6 +159,11 @@ const styles = StyleSheet.create({
   },
   narrowSegment: { paddingHorizontal: spacing.sm },
   compactSegment: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  stackedSegment: {
+    flexDirection: 'column-reverse',
+    gap: spacing.xxs,
+    paddingVertical: spacing.xs,
+  },
   count: {
     minWidth: sizes.countBadge,
     minHeight: sizes.countBadge,
@@ -152,7 +171,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.goldText,
   },
-  cornerCount: { position: 'absolute', top: -spacing.xs - spacing.xxs, right: spacing.xs },
+  filledCount: { backgroundColor: colors.goldText },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Sales } from '@/apis/sales';
-import { Card, Section, Text } from '@/components/core';
+import { Card, Section, Text, useIsTextLarge } from '@/components/core';
 import { colors, radii, sizes, spacing, tones } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -12,42 +12,43 @@ import { CALENDAR_TIME_ZONE } from './calendarDates';
 const PLOT_HEIGHT = 120;
 const DAYS_PER_WEEK = 7;
 const WEEKDAY_LABEL_LENGTH = 3;
-/** Seven labels share the card's width. */
-const MAX_LABEL_SCALE = 1.2;
+/** A larger amount is wider than its bar. */
+const MAX_LABELLED_TOTAL_CENTS = 99_949;
 
 type Day = Sales['days'][number];
 
 function AxisLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+    <Text variant="small" color="muted" numberOfLines={1}>
       {children}
     </Text>
   );
 }
 
-/** A week has a label under each bar; a month has one at the start of every seven days. */
+/** A week has a label under each bar; a month has one every week, or two with large text. */
 function Axis({ days }: { days: Day[] }): ReactElement {
   const { formatShortDate, formatWeekday } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   if (days.length === DAYS_PER_WEEK) {
+    const labelLength = isTextLarge ? 1 : WEEKDAY_LABEL_LENGTH;
     return (
       <View aria-hidden style={styles.axis}>
         {days.map(({ date }) => (
           <View key={date} style={styles.weekday}>
-            <AxisLabel>
-              {formatWeekday(date, CALENDAR_TIME_ZONE).slice(0, WEEKDAY_LABEL_LENGTH)}
-            </AxisLabel>
+            <AxisLabel>{formatWeekday(date, CALENDAR_TIME_ZONE).slice(0, labelLength)}</AxisLabel>
           </View>
         ))}
       </View>
     );
   }
+  const daysPerLabel = isTextLarge ? 2 * DAYS_PER_WEEK : DAYS_PER_WEEK;
   const labelledDays = days.filter(
-    (_day, index) => index % DAYS_PER_WEEK === 0 && index + DAYS_PER_WEEK <= days.length,
+    (_day, index) => index % daysPerLabel === 0 && index + daysPerLabel <= days.length,
   );
   return (
     <View aria-hidden style={styles.axis}>
       {labelledDays.map(({ date }) => (
-        <View key={date} style={{ width: `${(100 * DAYS_PER_WEEK) / days.length}%` }}>
+        <View key={date} style={{ width: `${(100 * daysPerLabel) / days.length}%` }}>
           <AxisLabel>{formatShortDate(date, CALENDAR_TIME_ZONE)}</AxisLabel>
         </View>
       ))}
@@ -59,11 +60,13 @@ function Axis({ days }: { days: Day[] }): ReactElement {
 export function DailyChart({ sales }: { sales: Sales }): ReactElement | null {
   const { t } = useTranslation('sales');
   const { formatMoney, formatNumber, formatShortDate } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { days } = sales;
   const bestDay = days.reduce((best, day) => (day.totalCents > best.totalCents ? day : best));
   if (bestDay.totalCents === 0) return null;
 
-  const isWeek = days.length === DAYS_PER_WEEK;
+  const hasAmounts =
+    days.length === DAYS_PER_WEEK && !isTextLarge && bestDay.totalCents <= MAX_LABELLED_TOTAL_CENTS;
   const describeDay = (day: Day): { date: string; amount: string } => ({
     date: formatShortDate(day.date, CALENDAR_TIME_ZONE),
     amount: formatMoney(day.totalCents),
@@ -93,7 +96,7 @@ export function DailyChart({ sales }: { sales: Sales }): ReactElement | null {
               })}
               style={styles.slot}
             >
-              {isWeek && day.totalCents > 0 && (
+              {hasAmounts && day.totalCents > 0 && (
                 <AxisLabel>{formatNumber(Math.round(day.totalCents / 100))}</AxisLabel>
               )}
               <View

@@ -39,13 +39,15 @@ export function TakingsCard({ sales }: { sales: Sales }): ReactElement {
         {PAYMENT_METHODS.map(({ key, color }) => (
           <View key={key} accessible style={styles.legendRow}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <View style={styles.text}>
-              <Text variant="label">{t(key)}</Text>
-              <Text variant="small" color="muted">
-                {t('orderCount', { count: sales[key].orderCount })}
-              </Text>
+            <View style={styles.methodAndAmount}>
+              <View style={styles.method}>
+                <Text variant="label">{t(key)}</Text>
+                <Text variant="small" color="muted">
+                  {t('orderCount', { count: sales[key].orderCount })}
+                </Text>
+              </View>
+              <Text variant="price">{formatMoney(sales[key].totalCents)}</Text>
             </View>
-            <Text variant="price">{formatMoney(sales[key].totalCents)}</Text>
           </View>
         ))}
       </View>
@@ -56,7 +58,16 @@ export function TakingsCard({ sales }: { sales: Sales }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1 },
+  // An amount that does not fit beside its payment method moves under it.
+  methodAndAmount: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  method: { maxWidth: '100%' },
   splitBar: {
     flexDirection: 'row',
     height: spacing.sm,

@@ -98,7 +98,7 @@ function StoppingPointForm({ shop }: { shop: Shop }): ReactElement {
         control={form.control}
         name="pickupInstructions"
         label={t('stoppingPoint.instructions')}
-        placeholder={t('stoppingPoint.placeholder')}
+        hint={t('stoppingPoint.example')}
         maxLength={constraints.UpdateShopRequest.pickupInstructions.maxLength}
         multiline
       />

@@ -1,14 +1,14 @@
 export const sales = {
   title: 'Sales',
   subtitle: 'Tax included',
-  periods: { day: 'Today', week: 'Week', month: 'Month' },
+  periods: { day: 'Day', week: 'Week', month: 'Month' },
   previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
   next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   takings: 'Takings',
   cardInApp: 'By card in the app',
   payAtCar: 'At the car',
   orderCount_one: '{{count}} order',
-  orderCount_other: '{{count}} orders',
+  orderCount_other: '{{count, number}} orders',
   statistics: {
     orders: 'Orders',
     averageOrder: 'Average order',
@@ -22,7 +22,7 @@ export const sales = {
   bestSellers: {
     title: 'Best sellers',
     qty_one: '{{count}} sold',
-    qty_other: '{{count}} sold',
+    qty_other: '{{count, number}} sold',
   },
   empty: {
     title: 'No sales in this period',

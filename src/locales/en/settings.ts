@@ -114,7 +114,7 @@ export const settings = {
     subtitle: 'Where drivers wait for you',
     summary: 'Pickup instructions, photo and pin',
     instructions: 'Pickup instructions',
-    placeholder: 'For example: stop in the 15-minute bay by the door.',
+    example: 'For example: stop in the 15-minute bay by the door.',
     mapLabel: 'Map of the stopping point',
     atDoor: 'At the shop’s door',
     fromDoor: '{{distance}} from the door',

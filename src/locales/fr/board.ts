@@ -4,7 +4,7 @@ export const board: typeof english = {
   title: 'Commandes',
   columns: {
     submitted: 'Nouvelles',
-    accepted: 'En préparation',
+    accepted: 'À préparer',
     ready: 'Prêtes',
     arrived: 'Devant',
   },

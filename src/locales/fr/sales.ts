@@ -3,14 +3,14 @@ import type { sales as english } from '../en/sales';
 export const sales: typeof english = {
   title: 'Ventes',
   subtitle: 'Montants TTC',
-  periods: { day: 'Aujourd’hui', week: 'Semaine', month: 'Mois' },
+  periods: { day: 'Jour', week: 'Semaine', month: 'Mois' },
   previous: { day: 'Jour précédent', week: 'Semaine précédente', month: 'Mois précédent' },
   next: { day: 'Jour suivant', week: 'Semaine suivante', month: 'Mois suivant' },
   takings: 'Recette',
   cardInApp: 'Carte dans l’appli',
   payAtCar: 'À la voiture',
   orderCount_one: '{{count}} commande',
-  orderCount_other: '{{count}} commandes',
+  orderCount_other: '{{count, number}} commandes',
   statistics: {
     orders: 'Commandes',
     averageOrder: 'Panier moyen',
@@ -24,7 +24,7 @@ export const sales: typeof english = {
   bestSellers: {
     title: 'Meilleures ventes',
     qty_one: '{{count}} vendu',
-    qty_other: '{{count}} vendus',
+    qty_other: '{{count, number}} vendus',
   },
   empty: {
     title: 'Aucune vente sur cette période',

@@ -117,7 +117,7 @@ export const settings: typeof english = {
     subtitle: 'Là où les clients vous attendent',
     summary: 'Consignes de retrait, photo et repère',
     instructions: 'Consignes de retrait',
-    placeholder: 'Par exemple\u00A0: garez-vous sur l’arrêt minute devant la porte.',
+    example: 'Par exemple\u00A0: garez-vous sur l’arrêt minute devant la porte.',
     mapLabel: 'Carte du point d’arrêt',
     atDoor: 'Devant l’entrée',
     fromDoor: 'À {{distance}} de l’entrée',
