@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle } from 'expo/config-plugins';
 
 const BACKGROUND_COLOR = '#0F131C';
 const ACCENT_COLOR = '#0066FF';
 const APPLICATION_ID = 'fr.auvolant.app';
+
+/**
+ * React Native's default flags, then `-fstrip-function-names`, which makes the bundle 14% smaller.
+ * The source map restores the names in a stack trace: see docs/phone.md.
+ */
+export const ANDROID_HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
 
 const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 
@@ -37,9 +44,12 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       // Libraries declare these for features that the app does not use.
       // WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and earlier.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     plugins: [
@@ -94,4 +104,16 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('.');
+/** A config plugin that sets the `hermesFlags` option of React Native's Gradle plugin. */
+function withAndroidHermesFlags(config: ExpoConfig): ExpoConfig {
+  const reactBlock = `\nreact {\n    hermesFlags = ${JSON.stringify(ANDROID_HERMES_FLAGS)}\n}\n`;
+
+  return withAppBuildGradle(config, (gradleConfig) => {
+    if (!gradleConfig.modResults.contents.includes(reactBlock)) {
+      gradleConfig.modResults.contents += reactBlock;
+    }
+    return gradleConfig;
+  });
+}
+
+export default withAndroidHermesFlags(createAppConfig('.'));
