@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing, type TextColor, textColors, tones } from '@/constants';
+import { colors, sizes, spacing, type TextColor, textColors, tones } from '@/constants';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,6 +27,8 @@ export type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps {
   label: string;
+  /** Continues the label in smaller text on a second line. */
+  detail?: string;
   /** If it returns a promise, the button shows progress and ignores taps until it settles. */
   onPress: () => unknown;
   variant?: ButtonVariant;
@@ -42,6 +44,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -57,10 +60,13 @@ export function Button({
   const { backgroundColor } = VARIANTS[disabled && variant !== 'ghost' ? 'secondary' : variant];
   const color = disabled ? 'muted' : VARIANTS[variant].color;
   const { minHeight, text, icon: iconSize } = SIZES[size];
+  const fullLabel = detail ? `${label} ${detail}` : label;
 
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? (trailingText ? `${label}, ${trailingText}` : label)}
+      aria-label={
+        accessibilityLabel ?? (trailingText ? `${fullLabel}, ${trailingText}` : fullLabel)
+      }
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       haptic="action"
@@ -83,6 +89,11 @@ export function Button({
           </Text>
         ) : null}
       </View>
+      {detail ? (
+        <Text variant="smallStrong" color={color} align="center" style={isBusy && styles.hidden}>
+          {detail}
+        </Text>
+      ) : null}
       {isBusy && (
         <ActivityIndicator aria-hidden color={textColors[color]} style={StyleSheet.absoluteFill} />
       )}
@@ -94,9 +105,10 @@ const styles = StyleSheet.create({
   button: {
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    // A pill on one line, and a rounded rectangle whose corners clear a label of several lines.
+    borderRadius: sizes.buttonLarge / 2,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   content: {
     flexDirection: 'row',
