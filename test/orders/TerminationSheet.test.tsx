@@ -28,6 +28,15 @@ test('disables closing until a reason is chosen', async () => {
   expect(await screen.findByRole('button', { name: 'Close order' })).toBeDisabled();
 });
 
+test('forgets the reason when the sheet is closed', async () => {
+  await renderSheet();
+  await chooseReason('The customer did not come');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByRole('radio', { name: 'The customer did not come' })).not.toBeChecked();
+});
+
 test('keeps the card payment of a no-show by default', async () => {
   const { request } = await renderSheet(CARD_ORDER);
 

@@ -18,12 +18,8 @@ export function canTerminateOrder(order: Order): boolean {
   return order.isActive && order.status !== 'submitted';
 }
 
-interface TerminationFormProps {
-  order: Order;
-  onTerminated: () => void;
-}
-
-function TerminationForm({ order, onTerminated }: TerminationFormProps): ReactElement {
+/** Lets staff or the operator close an order that will not be handed over at the car. */
+export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('orders');
   const amount = useFormatters().formatMoney(order.totalCents);
   const termination = useOrderAction(order.id, 'terminate');
@@ -36,31 +32,26 @@ function TerminationForm({ order, onTerminated }: TerminationFormProps): ReactEl
   const needsPayment = !isCardOrder && reason === 'collected_inside';
   const isRefunded = isRefundOptional ? isRefundChosen : isCardOrder && reason === 'cannot_fulfil';
 
+  function closeSheet(): void {
+    onClose();
+    setReason(null);
+    setIsRefundChosen(false);
+    setIsPaymentCollected(false);
+  }
+
   function terminateOrder(): void {
     if (reason === null) return;
     const body = { reason, refund: isRefunded, paymentCollected: needsPayment };
     termination.mutate(body, {
       onSuccess: () => {
         showToast({ type: 'success', title: t('termination.done', { number: order.number }) });
-        onTerminated();
+        closeSheet();
       },
     });
   }
 
-  return (
+  const footer = (
     <>
-      <View role="radiogroup" aria-label={t('termination.reason')} style={styles.reasons}>
-        {REASONS.map((option) => (
-          <OptionCard
-            key={option}
-            icon={PHASE_APPEARANCES[option].icon}
-            title={t(`termination.reasons.${option}`)}
-            description={t(`termination.effects.${order.paymentMethod}.${option}`, { amount })}
-            selected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
       {isRefundOptional && (
         <Checkbox
           label={t('termination.refund', { amount })}
@@ -82,24 +73,32 @@ function TerminationForm({ order, onTerminated }: TerminationFormProps): ReactEl
         loading={termination.isPending}
         onPress={terminateOrder}
       />
-      <Text variant="small" color="muted" align="center">
-        {t('termination.warning')}
-      </Text>
     </>
   );
-}
 
-/** Lets staff or the operator close an order that will not be handed over at the car. */
-export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
-  const { t } = useTranslation('orders');
   return (
     <Sheet
       visible={visible && order.isActive}
-      onClose={onClose}
+      onClose={closeSheet}
       title={t('termination.title', { number: order.number })}
       subtitle={t('termination.reason')}
+      footer={footer}
     >
-      <TerminationForm order={order} onTerminated={onClose} />
+      <View role="radiogroup" aria-label={t('termination.reason')} style={styles.reasons}>
+        {REASONS.map((option) => (
+          <OptionCard
+            key={option}
+            icon={PHASE_APPEARANCES[option].icon}
+            title={t(`termination.reasons.${option}`)}
+            description={t(`termination.effects.${order.paymentMethod}.${option}`, { amount })}
+            selected={option === reason}
+            onPress={() => setReason(option)}
+          />
+        ))}
+      </View>
+      <Text variant="small" color="muted" align="center">
+        {t('termination.warning')}
+      </Text>
     </Sheet>
   );
 }
