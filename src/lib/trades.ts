@@ -14,7 +14,7 @@ const TRADE_ILLUSTRATIONS = {
   bookshop: 'books',
   caterer: 'shallow-pan-of-food',
   hardware: 'hammer-and-wrench',
-  other: 'convenience-store',
+  other: 'shopping-bags',
 } as const satisfies Record<string, IllustrationName>;
 
 export type Trade = keyof typeof TRADE_ILLUSTRATIONS;

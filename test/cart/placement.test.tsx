@@ -86,6 +86,17 @@ test.each([
   },
 );
 
+test('marks the order that it opens after a conflict as an earlier one', async () => {
+  const details = { orderId: 'order-7' };
+  mockApi('POST /orders', buildErrorResponse(409, 'idempotency_conflict', { details }));
+  await renderCart();
+
+  await pressPlaceOrder();
+
+  await waitForOrderScreen('order-7');
+  expect(getCurrentLocation().params).toMatchObject({ isEarlierOrder: 'true' });
+});
+
 test('places the order at a new price only once the customer confirms it', async () => {
   mockApi('POST /orders', buildCartChangedResponse([{ itemId: 'item-1', priceCents: 500 }]));
   await renderCart();
@@ -116,7 +127,7 @@ test('says why the cart is empty when its only item is unavailable', async () =>
   await pressPlaceOrder();
 
   expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
-  expect(screen.getByText('• Pain de campagne: no longer available, removed')).toBeOnTheScreen();
+  expect(screen.getByText('Pain de campagne: no longer available, removed')).toBeOnTheScreen();
 });
 
 test("hides a card's refusal once the customer chooses to pay at the car", async () => {

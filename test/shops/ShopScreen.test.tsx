@@ -102,9 +102,7 @@ test('reprices the cart and says so when the catalogue has a new price', async (
     focusManager.setFocused(true);
   });
 
-  expect(
-    await screen.findByText('• Pain de campagne: now €5.00 instead of €4.50'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Pain de campagne: now €5.00 instead of €4.50')).toBeOnTheScreen();
 });
 
 test('finds an item by a name typed without accents', async () => {

@@ -13,15 +13,17 @@ interface TrackingOptions {
   user?: User;
   language?: Language;
   adapters?: ReturnType<typeof createFakeAdapters>;
+  params?: Record<string, string>;
 }
 
 export async function renderTracking(order: Order, options: TrackingOptions = {}) {
-  const { user = buildUser(), language, adapters = createFakeAdapters() } = options;
+  const { user = buildUser(), language, params, adapters = createFakeAdapters() } = options;
   mockApi('GET /me', user);
   const orderRequest = mockApi('GET /orders/order-1', order);
   await renderApp(<OrderTrackingScreen orderId="order-1" />, {
     role: 'customer',
     language,
+    params,
     adapters,
   });
   await screen.findByRole('heading', { name: order.shop.name });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   FadeInDown,
@@ -17,7 +17,7 @@ import { useCartStore } from '@/store/cart';
 
 const PULSE_SCALE = 1.04;
 
-/** Slides in with the shop's first item and pulses at each change of quantity. */
+/** Slides in with the shop's first item and pulses at each later change of quantity. */
 export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
   const { t } = useTranslation('cart');
   const { formatMoney } = useFormatters();
@@ -26,19 +26,23 @@ export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
   );
   const totalCents = useCartStore((state) => getTotalCents(state.lines));
   const isTextLarge = useIsTextLarge();
+  const previousItemCount = useRef(itemCount);
   const scale = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    if (itemCount === 0) return;
+    const wasShown = previousItemCount.current > 0;
+    const hasChanged = previousItemCount.current !== itemCount;
+    previousItemCount.current = itemCount;
+    if (!wasShown || !hasChanged) return;
     const timing = { duration: durations.fast };
     scale.set(withSequence(withTiming(PULSE_SCALE, timing), withTiming(1, timing)));
   }, [itemCount, scale]);
 
   if (itemCount === 0) return null;
   return (
-    <Animated.View entering={FadeInDown.duration(durations.normal)}>
-      <Footer>
+    <Footer>
+      <Animated.View entering={FadeInDown.duration(durations.fast)}>
         <Animated.View aria-live="polite" style={pulse}>
           <Button
             label={isTextLarge ? t('title') : t('viewCart', { count: itemCount })}
@@ -46,7 +50,7 @@ export function CartBar({ shopId }: { shopId: string }): ReactElement | null {
             onPress={() => router.navigate('/cart')}
           />
         </Animated.View>
-      </Footer>
-    </Animated.View>
+      </Animated.View>
+    </Footer>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmSheet, Row, RowGroup } from '@/components/core';
+import { Banner, Button, Row, RowGroup, Sheet, Text } from '@/components/core';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CartChange } from '@/lib/cart';
 import { dismissCartChanges, useCartStore } from '@/store/cart';
@@ -48,20 +48,28 @@ interface CartChangesSheetProps {
 
 /** Asks again after the server refused an order whose total the customer had not seen. */
 export function CartChangesSheet({
+  visible,
   totalCents,
-  ...sheetProps
+  onClose,
+  onConfirm,
 }: CartChangesSheetProps): ReactElement {
   const { t } = useTranslation('cart');
   const describeChange = useChangeDescriber();
   const changes = useCartStore((state) => state.changes);
   return (
-    <ConfirmSheet
-      {...sheetProps}
+    <Sheet
+      visible={visible}
+      onClose={onClose}
       title={t('changes.title')}
-      message={t('changes.notPlaced')}
-      confirmLabel={t('placeOrder')}
-      cancelLabel={t('changes.review')}
+      footer={
+        <>
+          <CartTotal totalCents={totalCents} />
+          <Button label={t('placeOrder')} detail={t('placeOrderDetail')} onPress={onConfirm} />
+          <Button label={t('changes.review')} variant="secondary" onPress={onClose} />
+        </>
+      }
     >
+      <Text color="secondary">{t('changes.notPlaced')}</Text>
       <RowGroup>
         {changes.map((change) => (
           <Row
@@ -73,7 +81,6 @@ export function CartChangesSheet({
           />
         ))}
       </RowGroup>
-      <CartTotal totalCents={totalCents} />
-    </ConfirmSheet>
+    </Sheet>
   );
 }

@@ -56,11 +56,13 @@ export const CartLineRow = memo(function CartLineRow({
         onPress={() => setTypedNote(line.note)}
         style={[styles.summary, isStacked && styles.fullWidth]}
       >
-        <ImageTile
-          illustration={getItemIllustration(line.name, line.categoryName, trade)}
-          photoUrl={line.photoUrl}
-          size={sizes.tileSmall}
-        />
+        {!isTextLarge && (
+          <ImageTile
+            illustration={getItemIllustration(line.name, line.categoryName, trade)}
+            photoUrl={line.photoUrl}
+            size={sizes.tileSmall}
+          />
+        )}
         <View style={styles.text}>
           <Text variant="bodyStrong">{line.name}</Text>
           <Text variant="caption" color={line.note ? 'muted' : 'action'}>

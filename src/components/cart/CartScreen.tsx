@@ -7,7 +7,6 @@ import { openOrderTracking } from '@/components/orders/openOrderTracking';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { type PlacementResult, usePlaceOrder } from '@/hooks/usePlaceOrder';
 import { playHaptic } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
 import { useCartStore } from '@/store/cart';
 
 import { CartChangesBanner } from './CartChanges';
@@ -21,18 +20,15 @@ export function CartScreen(): ReactElement {
   const { requestPermission } = useNotificationPermission();
 
   function handleResult(result: PlacementResult): void {
-    if (!('orderId' in result)) return;
-    if (result.outcome === 'placed') playHaptic('success');
-    else
-      showToast({
-        type: 'info',
-        title: t('earlierOrder.title'),
-        message: t('earlierOrder.message'),
-      });
-    // Back from the order leads to the tabs, not to the shop or the cart.
-    if (router.canDismiss()) router.dismissAll();
-    openOrderTracking(result.orderId);
-    void requestPermission();
+    if (result.outcome === 'earlier_order') {
+      router.push(`/order/${result.orderId}?isEarlierOrder=true`);
+    } else if (result.outcome === 'placed') {
+      playHaptic('success');
+      // Back from the order leads to the tabs, not to the shop or the cart.
+      if (router.canDismiss()) router.dismissAll();
+      openOrderTracking(result.orderId);
+    }
+    if ('orderId' in result) void requestPermission();
   }
 
   if (shop && hasLines) {

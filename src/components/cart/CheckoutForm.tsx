@@ -98,9 +98,8 @@ export function CheckoutForm({
     isApiError(placement.error, 'payment_declined', 'payment_timeout');
   const closedShop = shop?.isOpen === false && !isShopGone ? shop : null;
 
-  // With large text, the total and the caption would leave too little room above the footer.
+  // With large text, the caption would leave too little room above the footer.
   const isTextLarge = useIsTextLarge();
-  const total = <CartTotal totalCents={request.expectedTotalCents} />;
 
   async function confirmChanges(): Promise<void> {
     placement.reset();
@@ -117,9 +116,10 @@ export function CheckoutForm({
       ) : (
         !isCardErrorObsolete && <PlacementError error={placement.error} />
       )}
-      {!isTextLarge && total}
+      <CartTotal totalCents={request.expectedTotalCents} />
       <Button
         label={t('placeOrder')}
+        detail={t('placeOrderDetail')}
         disabled={isShopGone || closedShop !== null}
         loading={placement.isPending || checkout.isLoading}
         onPress={() => onPlaceOrder(request)}
@@ -171,7 +171,6 @@ export function CheckoutForm({
           onValueChange={(allowMissingItems) => setCheckoutChoices({ allowMissingItems })}
         />
       </RowGroup>
-      {isTextLarge && total}
       <CartChangesSheet
         visible={placement.data?.outcome === 'cart_changed'}
         totalCents={request.expectedTotalCents}

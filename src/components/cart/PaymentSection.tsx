@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlaceOrderRequest } from '@/apis/placement';
-import { Chip, ChipRow, OptionCard, Section, Text, useIsTextLarge } from '@/components/core';
+import {
+  Chip,
+  ChipRow,
+  OptionCard,
+  Section,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { spacing } from '@/constants';
 import type { Checkout } from '@/hooks/useCheckout';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -69,7 +77,9 @@ export function PaymentSection({ checkout }: { checkout: Checkout }): ReactEleme
   const { t } = useTranslation('cart');
   const { formatMoney } = useFormatters();
   const { isCardOffered, unmetCardMinimumCents, request } = checkout;
-  const isSideBySide = !useIsTextLarge() && isCardOffered;
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
+  const isSideBySide = isCardOffered && !isScreenNarrow && !isTextLarge;
   const optionProps = { stacked: isSideBySide, style: isSideBySide && styles.option };
 
   return (

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Card, Divider, ImageTile, Text, useIsTextLarge } from '@/components/core';
+import {
+  Card,
+  Divider,
+  ImageTile,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getItemIllustration } from '@/lib/itemIllustration';
@@ -21,12 +28,14 @@ export function OrderReceipt({ order, children }: OrderReceiptProps): ReactEleme
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormatters();
   const isTextLarge = useIsTextLarge();
+  const isScreenNarrow = useIsScreenNarrow();
+  const hasPictures = !isTextLarge && !isScreenNarrow;
 
   return (
     <Card>
       {order.lines.map((line) => (
-        <View key={line.id} accessible style={styles.row}>
-          {!isTextLarge && (
+        <View key={line.id} accessible style={[styles.row, !hasPictures && styles.textRow]}>
+          {hasPictures && (
             <ImageTile
               illustration={getItemIllustration(line.nameSnapshot, '', order.shop.category)}
               size={sizes.tileSmall}
@@ -60,6 +69,7 @@ export function OrderReceipt({ order, children }: OrderReceiptProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  textRow: { alignItems: 'flex-start' },
   totalRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   amounts: { flexGrow: 1, alignItems: 'flex-end' },
 });

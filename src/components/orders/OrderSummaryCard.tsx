@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
 import { OrderAgainButton } from '@/components/cart/OrderAgainButton';
-import { Card, Icon, ImageTile, Text, Touchable } from '@/components/core';
+import { Card, Icon, ImageTile, Text, Touchable, useIsTextLarge } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getTradeIllustration } from '@/lib/trades';
@@ -20,6 +20,7 @@ export const OrderSummaryCard = memo(function OrderSummaryCard({
 }): ReactElement {
   const { t } = useTranslation('orders');
   const { formatDateTime, formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { shop } = order;
   const phase = getOrderPhase(order);
   const date = formatDateTime(order.submittedAt, shop.timeZone);
@@ -39,17 +40,19 @@ export const OrderSummaryCard = memo(function OrderSummaryCard({
         style={styles.summary}
       >
         <View style={styles.row}>
-          <ImageTile
-            illustration={getTradeIllustration(shop.category)}
-            photoUrl={shop.coverPhotoUrl}
-            size={sizes.tileSmall}
-          />
+          {!isTextLarge && (
+            <ImageTile
+              illustration={getTradeIllustration(shop.category)}
+              photoUrl={shop.coverPhotoUrl}
+              size={sizes.tileSmall}
+            />
+          )}
           <View style={styles.grow}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {shop.name}
             </Text>
             <Text variant="caption" color="muted">
-              {date} · {order.number}
+              {[date, order.number].join(isTextLarge ? '\n' : ' · ')}
             </Text>
           </View>
         </View>
@@ -100,11 +103,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.xs,
+    rowGap: spacing.md,
   },
   pastActions: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   // The button keeps its width beside the badge, and fills a line of its own when it wraps.
   pastStatus: { flexGrow: 100, alignItems: 'flex-start' },
-  orderAgain: { flexGrow: 1 },
+  orderAgain: { flexGrow: 1, paddingHorizontal: spacing.md },
   trackLink: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -4,7 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/apis/catalogue';
 import { NoteField } from '@/components/cart/NoteField';
-import { Badge, Banner, Button, ImageTile, Section, Sheet, Stepper, Text } from '@/components/core';
+import {
+  Badge,
+  Banner,
+  Button,
+  ImageTile,
+  Section,
+  Sheet,
+  Stepper,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { radii, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { buildCartLine, type CartLine } from '@/lib/cart';
@@ -54,6 +65,8 @@ export function ItemSheet({
 }: ItemSheetProps): ReactElement {
   const { t } = useTranslation('shops');
   const formatters = useFormatters();
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const cartLine = useCartLine(item.id);
   const [chosenQuantity, setChosenQuantity] = useState<number | null>(null);
   const [typedNote, setTypedNote] = useState<string | null>(null);
@@ -71,17 +84,23 @@ export function ItemSheet({
     onSave(buildCartLine(item, categoryName, qty, note.trim()));
   }
 
+  // The stepper moves beside the price where the button needs the whole footer.
+  const isStepperInFooter = !isScreenNarrow && !isTextLarge;
+  const stepper = item.available && (
+    <Stepper
+      name={t('item.quantity')}
+      value={qty}
+      min={1}
+      max={MAX_LINE_QUANTITY}
+      onChange={setChosenQuantity}
+    />
+  );
+  const addLabel = isTextLarge ? t('item.addToCartShort') : t('item.addToCart');
   const footer = item.available ? (
-    <View style={styles.actions}>
-      <Stepper
-        name={t('item.quantity')}
-        value={qty}
-        min={1}
-        max={MAX_LINE_QUANTITY}
-        onChange={setChosenQuantity}
-      />
+    <View style={styles.row}>
+      {isStepperInFooter && stepper}
       <Button
-        label={cartLine ? t('item.update') : t('item.addToCart')}
+        label={cartLine ? t('item.update') : addLabel}
         trailingText={formatters.formatMoney(item.priceCents * qty)}
         onPress={handleSave}
         style={styles.saveButton}
@@ -110,13 +129,16 @@ export function ItemSheet({
         style={styles.picture}
       />
       <View style={styles.description}>
-        <View style={styles.prices}>
-          <Text variant="heading" color="gold" tabular>
-            {formatters.formatMoney(item.priceCents)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {formatUnitPrice(item, formatters)}
-          </Text>
+        <View style={styles.row}>
+          <View style={styles.prices}>
+            <Text variant="heading" color="gold" tabular>
+              {formatters.formatMoney(item.priceCents)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatUnitPrice(item, formatters)}
+            </Text>
+          </View>
+          {!isStepperInFooter && stepper}
         </View>
         {item.description ? <Text color="secondary">{item.description}</Text> : null}
       </View>
@@ -136,9 +158,15 @@ export function ItemSheet({
 
 const styles = StyleSheet.create({
   picture: { width: '100%', borderRadius: radii.card },
-  description: { gap: spacing.xs },
-  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  description: { gap: spacing.sm },
+  prices: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
   allergens: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
-  saveButton: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  saveButton: { flex: 1 },
 });

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Badge, Card, Icon, ImageTile, Text } from '@/components/core';
+import {
+  Badge,
+  Card,
+  Icon,
+  ImageTile,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLabels } from '@/hooks/useLabels';
@@ -21,6 +29,8 @@ export const ShopCard = memo(function ShopCard({
   const { formatDistance } = useFormatters();
   const { getTradeLabel } = useLabels();
   const status = useShopStatus(shop);
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const trade = getTradeLabel(shop.category);
   const summary = distanceMeters === null ? trade : `${trade} · ${formatDistance(distanceMeters)}`;
   const detail = shop.isOpen ? t('readyIn', { count: shop.preparationMinutes }) : status.detail;
@@ -36,7 +46,7 @@ export const ShopCard = memo(function ShopCard({
       <ImageTile
         illustration={getTradeIllustration(shop.category)}
         photoUrl={shop.coverPhotoUrl}
-        size={sizes.tileLarge}
+        size={isScreenNarrow || isTextLarge ? sizes.tile : sizes.tileLarge}
       />
       <View style={styles.details}>
         <View style={styles.nameRow}>

@@ -24,6 +24,12 @@ import { ShopHoursSheet } from './ShopHoursSheet';
 const PICTURE_SIZE = 88;
 /** A longer name would take more than two lines as a title. */
 const MAX_TITLE_LENGTH = 28;
+const MAX_NARROW_TITLE_LENGTH = 20;
+
+/** Keeps the postcode on the line of its town. */
+function formatAddress(address: string): string {
+  return address.replace(/(\d{5}) /, '$1\u00A0');
+}
 
 export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('shops');
@@ -32,7 +38,11 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   const [areHoursVisible, setAreHoursVisible] = useState(false);
   const illustration = getTradeIllustration(shop.category);
   const isTextLarge = useIsTextLarge();
-  const pictureSize = useIsScreenNarrow() ? sizes.tile : PICTURE_SIZE;
+  const isScreenNarrow = useIsScreenNarrow();
+  const isNameLong =
+    shop.name.length > (isScreenNarrow ? MAX_NARROW_TITLE_LENGTH : MAX_TITLE_LENGTH);
+  const longNameVariant = isTextLarge ? 'bodyStrong' : 'heading';
+  const pictureSize = isScreenNarrow ? sizes.tile : PICTURE_SIZE;
   const picture = shop.coverPhotoUrl ? (
     <ImageTile illustration={illustration} photoUrl={shop.coverPhotoUrl} size={pictureSize} />
   ) : (
@@ -43,11 +53,11 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
     <View>
       <View style={styles.identity}>
         <View style={styles.text}>
-          <Text role="heading" variant={shop.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          <Text role="heading" variant={isNameLong ? longNameVariant : 'title'}>
             {shop.name}
           </Text>
           <Text variant="caption" color="secondary">
-            {shop.address}
+            {formatAddress(shop.address)}
           </Text>
         </View>
         {!isTextLarge && picture}
@@ -58,15 +68,18 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
         style={styles.status}
       >
         <Badge label={status.label} tone={status.tone} />
-        <Text variant="caption" color="secondary" style={styles.text}>
-          {status.detail} ·{' '}
+        <Text variant="caption" color="secondary">
+          {status.detail}
+        </Text>
+        <View style={styles.hoursLink}>
           <Text variant="label" color="action">
             {t('seeHours')}
           </Text>
-        </Text>
+          <Icon name="chevron-right" color="action" size={sizes.iconSmall} />
+        </View>
       </Touchable>
       <View style={styles.prices}>
-        <Icon name="verified" color="action" />
+        {!isTextLarge && <Icon name="verified" color="action" />}
         <View style={styles.text}>
           <Text variant="caption" color="action">
             {t('samePrices')}
@@ -101,11 +114,15 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   status: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  hoursLink: { flexDirection: 'row', alignItems: 'center' },
   prices: { flexDirection: 'row', gap: spacing.sm },
   banner: { marginTop: spacing.md },
 });

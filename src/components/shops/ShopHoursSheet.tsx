@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Banner, Card, Row, RowGroup, Sheet, Text } from '@/components/core';
+import { Banner, Card, Row, RowGroup, Sheet, Text, useIsTextLarge } from '@/components/core';
 import { useClosures } from '@/components/settings/useClosures';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -15,6 +15,7 @@ import { formatRange, getDayRanges, isWholeDay, WEEKDAYS } from '@/lib/weeklyHou
 function WeeklyHours({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('shops');
   const currentWeekday = getLocalWeekday(useCurrentTime(60_000), shop.timeZone);
+  const isTextLarge = useIsTextLarge();
 
   function describeDay(weekday: number): string {
     const ranges = getDayRanges(shop.hours, weekday).map((range) =>
@@ -31,9 +32,14 @@ function WeeklyHours({ shop }: { shop: Shop }): ReactElement {
             ? ({ variant: 'label', color: 'gold' } as const)
             : ({ variant: 'caption', color: 'secondary' } as const);
         return (
-          <View key={weekday} accessible style={styles.day}>
+          <View key={weekday} accessible style={!isTextLarge && styles.day}>
             <Text {...textProps}>{t(`weekdays.${weekdayKey}`)}</Text>
-            <Text {...textProps} align="right" tabular style={styles.intervals}>
+            <Text
+              {...textProps}
+              align={isTextLarge ? 'left' : 'right'}
+              tabular
+              style={styles.intervals}
+            >
               {describeDay(weekday)}
             </Text>
           </View>

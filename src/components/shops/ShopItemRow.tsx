@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInRight, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import {
   Badge,
@@ -12,7 +13,7 @@ import {
   useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
-import { colors, opacities, sizes, spacing } from '@/constants';
+import { colors, durations, opacities, sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { buildCartLine, type CartLine } from '@/lib/cart';
 import { getItemIllustration } from '@/lib/itemIllustration';
@@ -47,12 +48,14 @@ export const ShopItemRow = memo(function ShopItemRow({
     if (!item.available) return <Badge label={t('item.soldOut')} />;
     if (cartLine) {
       return (
-        <Stepper
-          name={item.name}
-          value={cartLine.qty}
-          max={MAX_LINE_QUANTITY}
-          onChange={(qty) => updateCartLine(item.id, { qty })}
-        />
+        <Animated.View entering={FadeInRight.duration(durations.fast)}>
+          <Stepper
+            name={item.name}
+            value={cartLine.qty}
+            max={MAX_LINE_QUANTITY}
+            onChange={(qty) => updateCartLine(item.id, { qty })}
+          />
+        </Animated.View>
       );
     }
     return (
@@ -99,7 +102,8 @@ export const ShopItemRow = memo(function ShopItemRow({
           </View>
         </View>
       </Touchable>
-      {renderControl()}
+      {/* A row that scrolls into view shows its stepper at once. */}
+      <LayoutAnimationConfig skipEntering>{renderControl()}</LayoutAnimationConfig>
     </View>
   );
 });

@@ -20,7 +20,7 @@ export function ShopScreen(): ReactElement {
     return (
       <Screen header={<DetailHeader />}>
         <EmptyState
-          illustration="convenience-store"
+          illustration="construction"
           title={t('notFound.title')}
           message={t('notFound.message')}
           action={{ label: t('noItems.action'), onPress: navigateBack }}

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 
+import { ChipsSkeleton } from './ChipsSkeleton';
+
 const ROW_COUNT = 5;
 
 /** The loading layout of a shop's catalogue. */
 export function ShopSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.group}>
-      <Skeleton width="75%" height={sizes.touchTarget} radius={radii.pill} />
+      <ChipsSkeleton />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={sizes.tile} height={sizes.tile} radius={radii.tile} />

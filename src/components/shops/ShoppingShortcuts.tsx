@@ -52,7 +52,7 @@ function OrderAgainCard({ order }: { order: Order }): ReactElement {
       >
         <View style={styles.text}>
           <Text variant="bodyStrong">{t('orderAgain')}</Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={1}>
             {summary}
           </Text>
         </View>

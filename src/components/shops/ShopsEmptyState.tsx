@@ -18,7 +18,7 @@ export function ShopsEmptyState({
   if (cause === 'no_shops') {
     return (
       <EmptyState
-        illustration="convenience-store"
+        illustration="world-map"
         title={t('noShops.title')}
         message={t('noShops.message')}
         action={{ label: t('noShops.action'), onPress: onRefresh }}

@@ -44,10 +44,11 @@ export function ShopsScreen(): ReactElement {
   const viewSwitch = map.isAvailable && hasShops && (
     <ShopViewSwitch value={view} onChange={setView} />
   );
+  const sortLabel = position ? t('nearestFirst') : t('sortedByName');
   const header = (
     <Header
       title={t('title')}
-      subtitle={position ? t('nearestFirst') : t('sortedByName')}
+      subtitle={hasShops ? sortLabel : t('subtitle')}
       trailing={viewSwitch}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Button, Card, IconTile, Text } from '@/components/core';
+import { Button, Card, IconTile, Text, useIsTextLarge } from '@/components/core';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,15 +18,18 @@ export function EtaCard({ order }: { order: Order }): ReactElement {
   const { formatTime } = useFormatters();
   const { mutate: shareEta, isPending, variables } = useOrderAction(order.id, 'eta');
   const currentTime = useCurrentTime(10_000);
+  const isTextLarge = useIsTextLarge();
   const expectedAt = order.etaAt && Date.parse(order.etaAt) > currentTime ? order.etaAt : null;
 
   return (
     <Card>
       <View accessible aria-live="polite" style={styles.heading}>
-        <IconTile
-          name={expectedAt ? 'check' : 'near-me'}
-          tone={expectedAt ? 'success' : 'action'}
-        />
+        {!isTextLarge && (
+          <IconTile
+            name={expectedAt ? 'check' : 'near-me'}
+            tone={expectedAt ? 'success' : 'action'}
+          />
+        )}
         <View style={styles.grow}>
           <Text variant="bodyStrong">{t('eta.title')}</Text>
           <Text variant="caption" color={expectedAt ? 'success' : 'muted'}>
@@ -47,7 +50,7 @@ export function EtaCard({ order }: { order: Order }): ReactElement {
             loading={isPending && variables.etaMinutes === etaMinutes}
             disabled={isPending && variables.etaMinutes !== etaMinutes}
             onPress={() => shareEta({ etaMinutes }, { onSuccess: () => playHaptic('success') })}
-            style={styles.option}
+            style={isTextLarge ? styles.wideOption : styles.option}
           />
         ))}
       </View>
@@ -58,6 +61,7 @@ export function EtaCard({ order }: { order: Order }): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   grow: { flex: 1 },
-  options: { flexDirection: 'row', gap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: { flex: 1, paddingHorizontal: spacing.xs },
+  wideOption: { flexGrow: 1 },
 });

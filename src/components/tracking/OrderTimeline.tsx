@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 
 import type { Order } from '@/apis/orders';
 import { Card, Icon, Text } from '@/components/core';
@@ -15,6 +15,9 @@ import { buildTimelineSteps, type TimelineStep } from './timelineSteps';
 /** Five labels fit side by side from this window width, at the default text size. */
 const MIN_HORIZONTAL_WIDTH = 350;
 
+/** The connector fills first, and the marker that it reaches then takes its colour. */
+const CONNECTOR_DURATION_MS = 2 * durations.normal;
+
 function StepMarker({ phase, state }: TimelineStep): ReactElement {
   const { tone, icon } = PHASE_APPEARANCES[phase];
   const backgroundColor = {
@@ -23,21 +26,28 @@ function StepMarker({ phase, state }: TimelineStep): ReactElement {
     upcoming: colors.control,
     final: tones[tone].solid,
   }[state];
+  const delayMs = state === 'done' ? 0 : CONNECTOR_DURATION_MS - durations.fast;
+  const fill = useAnimatedStyle(() => ({
+    backgroundColor: withDelay(
+      delayMs,
+      withTiming(backgroundColor, { duration: durations.normal }),
+    ),
+  }));
 
   return (
-    <View style={[styles.marker, { backgroundColor }]}>
+    <Animated.View style={[styles.marker, fill]}>
       {state === 'current' && <PulseRing tone="gold" />}
       {state !== 'upcoming' && (
         <Icon name={state === 'done' ? 'check' : icon} size={sizes.iconSmall} color="onBright" />
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 /** The line from the previous marker, which fills when its step is reached. */
 function Connector({ isFilled }: { isFilled: boolean }): ReactElement {
   const fill = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withTiming(isFilled ? 1 : 0, { duration: durations.pulse }) }],
+    transform: [{ scaleX: withTiming(isFilled ? 1 : 0, { duration: CONNECTOR_DURATION_MS }) }],
   }));
   return (
     <View style={styles.connectorSpan}>

@@ -33,7 +33,7 @@ export function ParkingNoteField({
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
       />
-      <ChipRow>
+      <ChipRow wrap>
         {SUGGESTIONS.map((key) => t(`parkingNote.suggestions.${key}`)).map((suggestion) => (
           <Chip
             key={suggestion}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/context';
 import { getApiUrl } from '@/apis/client';
 import type { Order } from '@/apis/orders';
-import { Button, Card, Divider, IconTile, Text } from '@/components/core';
+import { Button, Card, Divider, IconTile, Text, useIsTextLarge } from '@/components/core';
 import { colors, durations, radii, sizes, spacing } from '@/constants';
 import { useLinks } from '@/hooks/useLinks';
 import { getStoppingPoint } from '@/lib/geo';
@@ -15,6 +15,7 @@ export function StoppingPointCard({ shop }: { shop: Order['shop'] }): ReactEleme
   const { t } = useTranslation('tracking');
   const { map } = useAdapters();
   const { openDirections } = useLinks();
+  const isTextLarge = useIsTextLarge();
   const stoppingPoint = getStoppingPoint(shop);
   const [street, ...localityParts] = shop.address.split(', ');
 
@@ -44,13 +45,14 @@ export function StoppingPointCard({ shop }: { shop: Order['shop'] }): ReactEleme
             variant="secondary"
             size="small"
             onPress={() => openDirections(stoppingPoint)}
+            style={styles.directions}
           />
         </View>
         {shop.pickupInstructions ? (
           <>
             <Divider />
             <View accessible style={styles.row}>
-              <IconTile name="local-parking" tone="gold" />
+              {!isTextLarge && <IconTile name="local-parking" tone="gold" />}
               <View style={styles.instructions}>
                 <Text variant="label">{t('stoppingPoint.title')}</Text>
                 <Text variant="caption" color="secondary">
@@ -80,7 +82,9 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
-  address: { flexGrow: 1, flexBasis: '45%' },
+  // The button keeps its width beside the address, and fills a line of its own when it wraps.
+  address: { flexGrow: 100, flexShrink: 1 },
+  directions: { flexGrow: 1 },
   instructions: { flex: 1 },
   photo: { aspectRatio: 16 / 10, borderRadius: radii.tile, backgroundColor: colors.control },
 });

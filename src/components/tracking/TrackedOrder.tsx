@@ -8,6 +8,7 @@ import { getOrderPhase } from '@/components/orders/orderPhase';
 import { ArrivalSheet } from './ArrivalSheet';
 import { CancellationSheet } from './CancellationSheet';
 import { CustomerReceipt } from './CustomerReceipt';
+import { EarlierOrderSheet } from './EarlierOrderSheet';
 import { EtaCard } from './EtaCard';
 import { MissingItemsBanner } from './MissingItemsBanner';
 import { OrderTimeline } from './OrderTimeline';
@@ -61,6 +62,7 @@ export function TrackedOrder({ order, offlineBanner, onRefresh }: TrackedOrderPr
         <CustomerReceipt order={order} />
         {!order.isActive && <StoppingPointCard shop={order.shop} />}
       </Screen>
+      <EarlierOrderSheet />
       <ArrivalSheet
         order={order}
         visible={openSheet === 'arrival' && phase === 'ready'}

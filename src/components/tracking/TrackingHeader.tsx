@@ -2,31 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@/apis/orders';
-import { DetailHeader, IconButton, useIsTextLarge } from '@/components/core';
+import { DetailHeader, IconButton, useIsScreenNarrow, useIsTextLarge } from '@/components/core';
 import { getOrderPhase } from '@/components/orders/orderPhase';
 import { useLinks } from '@/hooks/useLinks';
 import { getStoppingPoint } from '@/lib/geo';
 
-import { useShareSummary } from './useShareSummary';
-
 export function TrackingHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('tracking');
   const { callPhone, openDirections } = useLinks();
-  const shareSummary = useShareSummary(order);
   const isTextLarge = useIsTextLarge();
+  const isScreenNarrow = useIsScreenNarrow();
   const { name, phone } = order.shop;
+  // The stopping point's card has directions too, so a crowded header does without.
+  const hasDirections = getOrderPhase(order) === 'ready' && !isScreenNarrow && !isTextLarge;
 
   return (
     <DetailHeader
       title={name}
-      titleLineCount={isTextLarge ? 1 : 2}
-      subtitle={isTextLarge ? order.number : t('subtitle', { number: order.number })}
+      titleLineCount={1}
+      subtitle={t('subtitle', { number: order.number })}
       trailing={
         <>
-          {!order.isActive && (
-            <IconButton icon="ios-share" label={t('summary.share')} onPress={shareSummary} />
-          )}
-          {getOrderPhase(order) === 'ready' && (
+          {hasDirections && (
             <IconButton
               icon="directions"
               variant="primary"

@@ -32,6 +32,7 @@ export function WaitingHero({ order }: { order: Order }): ReactElement {
   const promisedTime = getPromisedTime(order);
   const tone = promisedTime === null ? 'gold' : 'success';
   const isTextLarge = useIsTextLarge();
+  const textAlign = isTextLarge ? 'center' : 'left';
   useKeepAwake();
 
   return (
@@ -71,10 +72,10 @@ export function WaitingHero({ order }: { order: Order }): ReactElement {
           </View>
         )}
         <View style={styles.answerText}>
-          <Text role="heading" variant="heading" color={tones[tone].text}>
+          <Text role="heading" variant="heading" color={tones[tone].text} align={textAlign}>
             {title}
           </Text>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" align={textAlign}>
             {message}
           </Text>
         </View>

@@ -7,6 +7,8 @@ export const cart = {
   total: 'Total',
   noFees: 'In-store prices, no fees',
   placeOrder: 'Place order',
+  // Only the French button has a second line, which holds the wording that French law requires.
+  placeOrderDetail: '',
   placeOrderCaption: 'Order with an obligation to pay',
   notPlaced: 'Your order was not placed',
   empty: {
@@ -29,7 +31,7 @@ export const cart = {
   },
   note: {
     label: 'Note for the shop',
-    placeholder: 'Well baked, sliced…',
+    placeholder: 'Any request?',
     add: 'Add a note',
     quoted: '“{{note}}”',
     save: 'Save note',
@@ -37,7 +39,7 @@ export const cart = {
   age: { title: 'This order has items for adults only (18+)' },
   changes: {
     title: 'Your cart has changed',
-    line: '• {{name}}: {{change}}',
+    line: '{{name}}: {{change}}',
     removed: 'no longer available, removed',
     repriced: 'now {{price}} instead of {{previousPrice}}',
     notPlaced: 'Nothing has been ordered or charged yet. Check the new total.',
@@ -86,9 +88,5 @@ export const cart = {
   missingItems: {
     label: 'Allow missing items',
     description: 'If something has run out, get the rest and pay only for that.',
-  },
-  earlierOrder: {
-    title: 'Your earlier order went through',
-    message: 'Here it is. Your cart was not ordered again.',
   },
 };

@@ -1,5 +1,6 @@
 export const shops = {
   title: 'Shops',
+  subtitle: 'Brought to your car',
   nearestFirst: 'Nearest first',
   sortedByName: 'Sorted by name',
   list: 'List',
@@ -35,7 +36,7 @@ export const shops = {
     not_accepting: 'This shop is not taking orders',
     suspended: 'This shop is not taking orders',
     paused: 'This shop has paused orders',
-    holiday: 'This shop is closed for holidays',
+    holiday: 'This shop is on holiday',
     message: 'You can fill your cart now and order when it reopens.',
   },
   location: {
@@ -62,6 +63,7 @@ export const shops = {
   item: {
     add: 'Add {{name}}',
     addToCart: 'Add to cart',
+    addToCartShort: 'Add',
     update: 'Update',
     quantity: 'quantity',
     soldOut: 'Sold out',
@@ -95,6 +97,6 @@ export const shops = {
   },
   notFound: {
     title: 'This shop is no longer available',
-    message: 'It is not on Auvolant at the moment.',
+    message: 'It is not taking orders on Auvolant at the moment.',
   },
 };

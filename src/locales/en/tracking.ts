@@ -9,6 +9,13 @@ export const tracking = {
     message: 'It may belong to another account.',
     action: 'See my orders',
   },
+  earlierOrder: {
+    title: 'Your earlier order went through',
+    message:
+      'The connection dropped before we could confirm it, so here it is. Your current cart is saved and has not been ordered.',
+    viewOrder: 'See this order',
+    viewCart: 'Back to my cart',
+  },
   hero: {
     pickupAt: 'Pickup at {{time}}',
     submitted: { title: 'Order sent', message: 'We’ll tell you when the shop answers.' },
@@ -22,7 +29,7 @@ export const tracking = {
       title: 'The shop knows you’re here',
       message: 'Their answer will appear here.',
     },
-    handed_over: { title: 'Enjoy!', message: 'Your order was handed over. Drive safely.' },
+    handed_over: { title: 'Enjoy!', message: 'You have your order. Drive\u00A0safely.' },
     refused: { title: 'Order refused', message: 'The shop’s reason: “{{reason}}”' },
     cancelled: { title: 'Order cancelled', message: 'You cancelled it, and you owe nothing.' },
     expired: {
@@ -107,7 +114,7 @@ export const tracking = {
   arrival: {
     open: "I'm outside",
     enabledHint: 'Tap once you have parked',
-    disabledHint: 'Available as soon as the shop has packed it',
+    disabledHint: 'Available once it’s ready',
     title: 'Help staff find you',
     subtitle: 'They will bring your order to this vehicle.',
     vehicleNeeded: 'They need your plate and colour.',
@@ -117,7 +124,7 @@ export const tracking = {
   },
   parkingNote: {
     label: 'Parking note (optional)',
-    placeholder: 'Spot 4, on the corner…',
+    placeholder: 'e.g. Spot 4',
     suggestions: {
       inFront: 'In front',
       acrossStreet: 'Across the street',
@@ -137,10 +144,10 @@ export const tracking = {
     numberLabel: 'Your order number is {{number}}',
     elapsed: 'Waiting for {{duration}}',
     comingNow: 'Coming now',
-    comingIn_one: 'With you in {{count}} minute',
-    comingIn_other: 'With you in {{count}} minutes',
+    comingIn_one: 'With you in {{count}}\u00A0minute',
+    comingIn_other: 'With you in {{count}}\u00A0minutes',
     stayInCar: 'Show them this number.',
-    screenStaysOn: 'Your screen stays on while you wait',
+    screenStaysOn: 'Your screen stays on',
     overdue: 'This is taking longer than it should.',
     remindedStaff: 'No answer yet. We have alerted the shop again.',
   },

@@ -8,12 +8,13 @@ export const cart: typeof english = {
   orderAgain: 'Commander à nouveau',
   total: 'Total',
   noFees: 'Prix boutique, sans frais',
-  placeOrder: 'Commander avec obligation de paiement',
-  placeOrderCaption: 'Annulable jusqu’à l’acceptation par le commerce',
-  notPlaced: 'Votre commande n’est pas passée',
+  placeOrder: 'Commander',
+  placeOrderDetail: 'avec obligation de paiement',
+  placeOrderCaption: 'Annulation possible jusqu’à l’acceptation',
+  notPlaced: 'Commande non envoyée',
   empty: {
     title: 'Votre panier est vide',
-    message: 'Faites vos courses ici et récupérez-les en passant.',
+    message: 'Faites vos courses ici et récupérez-les en\u00A0passant.',
     action: 'Trouver un commerce',
   },
   full: {
@@ -34,7 +35,7 @@ export const cart: typeof english = {
   },
   note: {
     label: 'Précision pour le commerçant',
-    placeholder: 'Bien cuit, tranché…',
+    placeholder: 'Une préférence\u00A0?',
     add: 'Ajouter une précision',
     quoted: '«\u00A0{{note}}\u00A0»',
     save: 'Enregistrer',
@@ -42,7 +43,7 @@ export const cart: typeof english = {
   age: { title: 'Certains produits sont interdits aux mineurs' },
   changes: {
     title: 'Votre panier a changé',
-    line: '• {{name}}\u00A0: {{change}}',
+    line: '{{name}}\u00A0: {{change}}',
     removed: 'indisponible, retiré du panier',
     repriced: '{{price}} au lieu de {{previousPrice}}',
     notPlaced: 'Rien n’a encore été commandé ni débité. Vérifiez le nouveau total.',
@@ -51,12 +52,12 @@ export const cart: typeof english = {
   },
   payment: {
     title: 'Paiement',
-    cardInApp: 'Payer par carte',
+    cardInApp: 'Payer en ligne',
     cardInAppDetail: 'Débit à l’acceptation',
     cardMinimum: 'À partir de {{amount}}',
     payAtCar: 'Payer à la voiture',
     payAtCarDetail: 'Espèces ou carte',
-    carQuestion: 'Carte ou espèces\u00A0? On prévoit le nécessaire.',
+    carQuestion: 'Comment réglerez-vous\u00A0?',
     card: 'Carte',
     cash: 'Espèces',
     banknoteQuestion: 'Besoin de monnaie\u00A0? Indiquez votre billet.',
@@ -65,7 +66,8 @@ export const cart: typeof english = {
   },
   declineReasons: {
     card_declined: 'Votre carte a été refusée. Essayez-en une autre ou payez à la voiture.',
-    insufficient_funds: 'Le solde est insuffisant. Essayez une autre carte ou payez à la voiture.',
+    insufficient_funds:
+      'Votre solde est insuffisant. Essayez une autre carte ou payez à la voiture.',
     expired_card: 'Votre carte a expiré. Essayez-en une autre ou payez à la voiture.',
     invalid_token: 'Votre carte n’a pas pu être vérifiée. Saisissez-la à nouveau.',
     invalid_amount: 'Ce montant ne peut pas être réglé par carte. Vous pouvez payer à la voiture.',
@@ -74,7 +76,7 @@ export const cart: typeof english = {
   vehicle: {
     title: 'Votre véhicule',
     add: 'Ajouter un véhicule',
-    addDetail: 'Facultatif. On vous repère plus vite.',
+    addDetail: 'Facultatif, pour vous repérer.',
     change: 'Changer',
     changeLabel: 'Changer de véhicule, {{plate}}',
   },
@@ -91,9 +93,5 @@ export const cart: typeof english = {
   missingItems: {
     label: 'Accepter une commande incomplète',
     description: 'S’il manque un produit, vous ne payez que le reste.',
-  },
-  earlierOrder: {
-    title: 'Votre commande était bien passée',
-    message: 'La voici. Votre panier n’a pas été commandé à nouveau.',
   },
 };

@@ -2,12 +2,13 @@ import type { shops as english } from '../en/shops';
 
 export const shops: typeof english = {
   title: 'Commerces',
+  subtitle: 'Vos courses, sans quitter le volant',
   nearestFirst: 'Les plus proches',
   sortedByName: 'Triés par nom',
   list: 'Liste',
   map: 'Carte',
   mapLabel: 'Carte des commerces partenaires',
-  search: 'Rechercher un commerce',
+  search: 'Chercher un commerce',
   showAll: 'Tout afficher',
   readyIn: 'Prêt en {{count}} min',
   favourite: 'Favori',
@@ -16,7 +17,7 @@ export const shops: typeof english = {
   seeHours: 'Horaires',
   samePrices: 'Mêmes prix qu’en boutique. Sans\u00A0frais.',
   pricesUpdatedOn: 'Prix mis à jour le {{date}}',
-  searchItems: 'Rechercher un produit',
+  searchItems: 'Chercher un produit',
   closeSearch: 'Fermer la recherche',
   filters: { all: 'Tous', openNow: 'Ouverts', favourites: 'Favoris' },
   status: {
@@ -30,7 +31,7 @@ export const shops: typeof english = {
     opensTomorrow: 'Ouvre demain à {{time}}',
     opensOnWeekday: 'Ouvre {{weekday}} à {{time}}',
     opensOnDate: 'Ouvre le {{date}}',
-    notTakingOrders: 'Commandes fermées',
+    notTakingOrders: 'Commandes suspendues',
   },
   closed: {
     outside_hours: 'Ce commerce est fermé',
@@ -64,6 +65,7 @@ export const shops: typeof english = {
   item: {
     add: 'Ajouter {{name}}',
     addToCart: 'Ajouter',
+    addToCartShort: 'Ajouter',
     update: 'Modifier',
     quantity: 'la quantité',
     soldOut: 'Épuisé',
@@ -76,13 +78,13 @@ export const shops: typeof english = {
     allergensNotProvided: 'Non renseignés. En cas d’allergie, demandez au commerçant.',
   },
   noShops: {
-    title: 'Pas encore de commerce partenaire',
-    message: 'Les commerces apparaîtront ici dès leur arrivée.',
+    title: 'Pas encore de commerce',
+    message: 'Les commerces apparaîtront ici dès leur\u00A0arrivée.',
     action: 'Actualiser',
   },
   noFavourites: {
     title: 'Pas encore de favori',
-    message: 'Touchez le cœur sur la page d’un commerce pour le retrouver ici.',
+    message: 'Touchez le cœur sur la page d’un commerce pour le retrouver\u00A0ici.',
   },
   noMatch: {
     title: 'Aucun commerce trouvé',
@@ -100,6 +102,6 @@ export const shops: typeof english = {
   },
   notFound: {
     title: 'Ce commerce n’est plus disponible',
-    message: 'Il n’est pas sur Auvolant pour le moment.',
+    message: 'Il ne prend pas de commandes sur Auvolant pour le moment.',
   },
 };

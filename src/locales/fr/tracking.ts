@@ -5,11 +5,18 @@ export const tracking: typeof english = {
   subtitle: 'N°\u00A0{{number}}',
   callShop: 'Appeler le commerce',
   callName: 'Appeler {{name}}',
-  driveTo: 'Aller chez {{name}}',
+  driveTo: 'Itinéraire vers {{name}}',
   notFound: {
     title: 'Commande introuvable',
-    message: 'Elle appartient peut-être à un autre compte.',
+    message: 'Elle appartient peut-être à un autre\u00A0compte.',
     action: 'Voir mes commandes',
+  },
+  earlierOrder: {
+    title: 'Votre commande précédente a bien été envoyée',
+    message:
+      'La connexion a été coupée avant sa confirmation\u00A0: la voici. Votre panier actuel est conservé et n’a pas été commandé.',
+    viewOrder: 'Voir cette commande',
+    viewCart: 'Revenir à mon panier',
   },
   hero: {
     pickupAt: 'Retrait à {{time}}',
@@ -24,11 +31,11 @@ export const tracking: typeof english = {
     },
     ready: {
       title: 'C’est prêt\u00A0!',
-      message: 'Rendez-vous devant le commerce, et restez au volant.',
+      message: 'Garez-vous devant le commerce et restez au volant.',
     },
     arrived: {
       title: 'Le commerçant est prévenu',
-      message: 'Sa réponse s’affichera ici.',
+      message: 'Sa réponse s’affichera\u00A0ici.',
     },
     handed_over: {
       title: 'Bonne route\u00A0!',
@@ -49,7 +56,7 @@ export const tracking: typeof english = {
     },
     no_show: {
       title: 'Commande non retirée',
-      message: 'Personne n’est venu la chercher\u00A0: elle a été clôturée.',
+      message: 'Personne n’est venu la chercher. Elle\u00A0a\u00A0été clôturée.',
     },
     collected_inside: {
       title: 'Retirée en boutique',
@@ -58,7 +65,7 @@ export const tracking: typeof english = {
   },
   countdown: {
     answer: {
-      remaining: 'Il lui reste {{minutes}}\u00A0min pour répondre',
+      remaining: 'Réponse d’ici {{minutes}}\u00A0min',
       overdue: 'Nous vérifions sa réponse',
     },
     preparation: {
@@ -79,7 +86,7 @@ export const tracking: typeof english = {
   eta: {
     title: 'Je suis en route',
     prompt: 'Dans combien de temps arrivez-vous\u00A0?',
-    shared: 'Le commerçant vous attend à {{time}}.',
+    shared: 'Le commerçant vous attend à\u00A0{{time}}.',
     minutes: '{{minutes}}\u00A0min',
     minutesLabel: 'Je suis en route, {{minutes}}\u00A0min',
   },
@@ -95,7 +102,7 @@ export const tracking: typeof english = {
     proofOfAge: '18+\u00A0: prévoyez une pièce d’identité',
   },
   payment: {
-    held: 'Le montant de {{amount}} est réservé sur votre carte. Il n’est débité que si le commerçant accepte.',
+    held: 'Un montant de {{amount}} est réservé sur votre carte. Il ne sera débité que si le commerçant accepte.',
     paidByCard: 'Votre carte a été débitée de {{amount}}.',
     releasePending: 'Aucun débit\u00A0: le montant réservé sur votre carte va être libéré.',
     released: 'Aucun débit. Votre banque peut mettre quelques jours à libérer le montant réservé.',
@@ -119,27 +126,27 @@ export const tracking: typeof english = {
       card_in_app: 'Le commerçant sera prévenu, et le montant réservé sur votre carte sera libéré.',
       pay_at_car: 'Le commerçant sera prévenu, et vous ne devrez rien.',
     },
-    confirm: 'Oui, l’annuler',
+    confirm: 'Annuler la commande',
     keep: 'Garder ma commande',
   },
   arrival: {
     open: 'Je suis devant',
-    enabledHint: 'Appuyez une fois votre véhicule à l’arrêt',
+    enabledHint: 'Appuyez dès que vous êtes à l’arrêt',
     disabledHint: 'Disponible dès que la commande est prête',
     title: 'Aidez-nous à vous repérer',
-    subtitle: 'On vous rejoint à ce véhicule.',
-    vehicleNeeded: 'Indiquez la plaque et la couleur de votre véhicule.',
+    subtitle: 'Le commerçant cherchera ce véhicule.',
+    vehicleNeeded: 'Décrivez votre véhicule.',
     changeVehicle: 'Changer',
     changeVehicleLabel: 'Changer le véhicule {{plate}}',
     confirm: 'Prévenir le commerçant',
   },
   parkingNote: {
     label: 'Emplacement (facultatif)',
-    placeholder: 'Place 4, à l’angle…',
+    placeholder: 'Ex. Place 4',
     suggestions: {
       inFront: 'Juste devant',
       acrossStreet: 'En face',
-      hazardLights: 'Warnings',
+      hazardLights: 'En warnings',
     },
     none: 'Emplacement non précisé',
     add: 'Ajouter',
@@ -160,7 +167,7 @@ export const tracking: typeof english = {
     stayInCar: 'Restez au volant et montrez ce numéro.',
     screenStaysOn: 'Votre écran reste allumé pendant l’attente',
     overdue: 'L’attente est plus longue que prévu.',
-    remindedStaff: 'Toujours pas de réponse. Nous avons relancé le commerçant.',
+    remindedStaff: 'Toujours pas de réponse. Nous avons relancé le\u00A0commerçant.',
   },
   summary: { share: 'Partager le récapitulatif', signature: 'Commandé avec Auvolant' },
 };
