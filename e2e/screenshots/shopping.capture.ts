@@ -1,14 +1,21 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Catalogue } from '@/apis/catalogue';
+import type { Order } from '@/apis/orders';
 import type { Shop } from '@/apis/shops';
 import type { Schemas } from '@/apis/types';
 
 import { callApi, createCustomer } from '../support/api';
 import { findControl, pressButton, scrollBy, waitForText } from './controls';
-import { BAKERY_NAME, loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME } from './customer';
+import {
+  BAKERY_NAME,
+  loadSeededBakery,
+  LONG_ITEM_NAME,
+  LONG_SHOP_NAME,
+  servePhoto,
+} from './customer';
 import { test } from './fixtures';
-import { editResponses, goOffline, holdRequests } from './network';
+import { editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const ROW_COUNT = 1000;
 const SHOPS_PATH = /^\/shops$/;
@@ -51,6 +58,31 @@ function enlargeCatalogue(catalogue: Catalogue): Catalogue {
   return { ...catalogue, categories: [{ ...category, items }] };
 }
 
+function setItemPhotos(catalogue: Catalogue, photoUrl: string): Catalogue {
+  const categories = catalogue.categories.map((category) => ({
+    ...category,
+    items: category.items.map((item) =>
+      item.name.startsWith('Pain') ? { ...item, photoUrl } : item,
+    ),
+  }));
+  return { ...catalogue, categories };
+}
+
+/** The server places the next order, and the app gets no answer. Resolves with that order. */
+function dropPlacementResponse(page: Page): Promise<Order> {
+  return new Promise((resolve) => {
+    void page.route(
+      (url) => url.pathname === '/orders' && url.search === '',
+      async (route) => {
+        const response = await route.fetch();
+        await route.abort();
+        resolve(await response.json());
+      },
+      { times: 1 },
+    );
+  });
+}
+
 test('shops', async ({ openApp, capture, t }) => {
   const { customer, placeOrder, postAction } = await loadSeededBakery();
   const page = await openApp({ account: customer });
@@ -90,7 +122,8 @@ test('shops before they load', async ({ openApp, capture, t }) => {
   await findControl(page, 'tab', t('common:tabs.shops')).click();
   await capture(page, 'shops-loading');
 
-  // The held request times out.
+  await failRequests(page, SHOPS_PATH);
+  await page.reload();
   await waitForText(page, t('core:retry'));
   await capture(page, 'shops-error');
 
@@ -109,7 +142,8 @@ test('shops before they load', async ({ openApp, capture, t }) => {
   await openShop(page, LONG_SHOP_NAME);
   await capture(page, 'shop-detail-loading');
 
-  // The held request times out.
+  await failRequests(page, CATALOGUE_PATH);
+  await page.reload();
   await waitForText(page, t('core:retry'));
   await capture(page, 'shop-detail-error');
 
@@ -202,6 +236,7 @@ test('cart', async ({ openApp, capture, t }) => {
 
   await pressButton(page, t('cart:note.save'));
   await findControl(page, 'radio', t('cart:payment.cardInApp')).click();
+  await scrollBy(page, -2000);
   await capture(page, 'cart');
 
   await pressButton(page, t('cart:placeOrder'));
@@ -246,4 +281,52 @@ test('cart', async ({ openApp, capture, t }) => {
   await pressButton(page, t('cart:clear.confirm'));
   await waitForText(page, t('cart:empty.title'));
   await capture(page, 'cart-empty');
+});
+
+test('shop with photos', async ({ openApp, capture, t }) => {
+  const customer = await createCustomer();
+  const { postAction } = await loadSeededBakery(customer);
+  const page = await openApp({ account: customer, path: '/orders' });
+  const coverPhotoUrl = await servePhoto(page, 'shopFront');
+  const itemPhotoUrl = await servePhoto(page, 'loaf');
+  await editResponses<Schemas['ShopListResponse']>(page, SHOPS_PATH, ({ items }) => ({
+    items: items.map((shop) => (shop.name === BAKERY_NAME ? { ...shop, coverPhotoUrl } : shop)),
+  }));
+  await editResponses<Shop>(page, SHOP_PATH, (shop) => ({ ...shop, coverPhotoUrl }));
+  await editResponses<Catalogue>(page, CATALOGUE_PATH, (catalogue) =>
+    setItemPhotos(catalogue, itemPhotoUrl),
+  );
+  await findControl(page, 'tab', t('common:tabs.shops')).click();
+  await pressButton(page, `${BAKERY_NAME},`);
+  await waitForText(page, 'Pain de campagne');
+  await capture(page, 'shop-detail-photos');
+
+  await pressButton(page, 'Pain de campagne,');
+  await capture(page, 'item-sheet-photo');
+
+  await pressButton(page, `${t('shops:item.addToCart')},`);
+  await pressButton(page, t('core:back'));
+  await waitForText(page, t('cart:viewCart', { count: 1 }));
+  await capture(page, 'shops-photo-unfinished-cart');
+
+  await pressButton(page, t('cart:viewCart', { count: 1 }));
+  const placedOrder = dropPlacementResponse(page);
+  await pressButton(page, t('cart:placeOrder'));
+  const earlierOrder = await placedOrder;
+  await waitForText(page, t('errors:codes.no_connection'));
+  await expect(page.getByRole('alert')).toBeHidden();
+  await pressButton(page, t('core:increase', { name: 'Pain de campagne' }));
+  await pressButton(page, t('cart:placeOrder'));
+  await waitForText(page, t('tracking:earlierOrder.title'));
+  await capture(page, 'tracking-earlier-order-sheet');
+
+  await pressButton(page, t('tracking:earlierOrder.viewCart'));
+  await waitForText(page, t('cart:vehicle.add'));
+  await capture(page, 'cart-photo');
+
+  await postAction(earlierOrder, 'cancel', undefined, customer);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.goto('/shop/unknown');
+  await waitForText(page, t('shops:notFound.title'));
+  await capture(page, 'shop-not-found');
 });

@@ -1,12 +1,12 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Order, OrderPage } from '@/apis/orders';
 
 import { callApi, createCustomer } from '../support/api';
 import { findControl, pressButton, scrollBy, waitForText } from './controls';
-import { loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME } from './customer';
+import { loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME, servePhoto } from './customer';
 import { test } from './fixtures';
-import { editResponses, goOffline, holdRequests } from './network';
+import { editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const ROW_COUNT = 1000;
 const ORDERS_PATH = /^\/orders$/;
@@ -16,6 +16,10 @@ const PAY_AT_CAR = { paymentMethod: 'pay_at_car', paymentToken: null };
 /** Starts from My Orders. */
 function openOrder(page: Page, order: Order): Promise<void> {
   return page.getByText(order.number).filter({ visible: true }).click();
+}
+
+function scrollToMiddle(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 function advanceClock(seconds: number): Promise<unknown> {
@@ -90,6 +94,9 @@ test('tracking to the handover', async ({ openApp, capture, t }) => {
   await postAction(order, 'handover', {});
   await waitForText(page, t('tracking:hero.handed_over.title'));
   await capture(page, 'tracking-handed-over');
+
+  await scrollToMiddle(findControl(page, 'button', t('tracking:summary.share')));
+  await capture(page, 'tracking-receipt');
 });
 
 test('tracking to another ending', async ({ openApp, capture, t }) => {
@@ -149,7 +156,8 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await waitForText(page, t('orders:myOrders.subtitle'));
   await capture(page, 'my-orders-loading');
 
-  // The held request times out.
+  await failRequests(page, ORDERS_PATH);
+  await page.reload();
   await waitForText(page, t('core:retry'));
   await capture(page, 'my-orders-error');
 
@@ -173,13 +181,26 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await waitForText(page, t('tracking:title'));
   await capture(page, 'tracking-loading');
 
-  // The held request times out.
+  await failRequests(page, ORDER_PATH);
+  await page.reload();
   await waitForText(page, t('core:retry'));
   await capture(page, 'tracking-error');
 
-  await editResponses(page, ORDER_PATH, lengthenNames);
+  const pickupPhotoUrl = await servePhoto(page, 'shopFront');
+  await editResponses<Order>(page, ORDER_PATH, (response) =>
+    lengthenNames({ ...response, shop: { ...response.shop, pickupPhotoUrl } }),
+  );
+  // Permissions that are not granted here are denied.
   await page.context().clearPermissions();
+  await page.context().grantPermissions(['geolocation']);
   await page.goto(`/order/${order.id}`);
+  await scrollToMiddle(page.getByText(t('common:notifications.deniedTitle')));
+  await capture(page, 'tracking-notifications-denied');
+
+  await scrollToMiddle(page.getByRole('img', { name: t('tracking:stoppingPoint.photo') }).first());
+  await capture(page, 'tracking-stopping-point-photo');
+
+  await scrollBy(page, -2000);
   await pressButton(page, t('tracking:arrival.open'));
   await capture(page, 'tracking-arrival-sheet-no-vehicle');
 
@@ -191,9 +212,10 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await scrollBy(page, 2000);
   await capture(page, 'tracking-longest-names');
 
-  await postAction(order, 'terminate', { reason: 'no_show' });
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.goto('/order/unknown');
   await waitForText(page, t('tracking:notFound.title'));
   await capture(page, 'tracking-not-found');
+
+  await postAction(order, 'terminate', { reason: 'no_show' });
 });
