@@ -1,7 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
 import type { Order } from '@/apis/orders';
 import { RingedIllustration, Text } from '@/components/core';
@@ -10,6 +16,8 @@ import { playHaptic } from '@/lib/haptics';
 import { scheduleCallback } from '@/lib/timers';
 
 const DISPLAY_DURATION_MS = 1400;
+const INITIAL_SCALE = 0.4;
+const SPRING = { duration: 400, dampingRatio: 0.6 };
 
 interface HandoverConfirmationProps {
   order: Order;
@@ -23,6 +31,12 @@ export function HandoverConfirmation({
 }: HandoverConfirmationProps): ReactElement {
   const { t } = useTranslation('board');
   const message = t('handover.done', { name: order.customer.firstName });
+  const scale = useSharedValue(INITIAL_SCALE);
+  const zoom = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withSpring(1, SPRING));
+  }, [scale]);
 
   useEffect(() => {
     playHaptic('success');
@@ -36,7 +50,7 @@ export function HandoverConfirmation({
       exiting={FadeOut.duration(durations.normal)}
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
-      <Animated.View entering={ZoomIn.duration(durations.normal)}>
+      <Animated.View style={zoom}>
         <RingedIllustration name="party-popper" tone="success" />
       </Animated.View>
       <Text variant="heading" color="success" align="center">

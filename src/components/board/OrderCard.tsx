@@ -1,10 +1,9 @@
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInLeft, FadeOutRight } from 'react-native-reanimated';
 
 import { Card } from '@/components/core';
-import { durations, radii, spacing } from '@/constants';
+import { radii, spacing } from '@/constants';
 import type { BoardStatus } from './boardRules';
 
 import type { OrderCardProps } from './cardActions';
@@ -21,10 +20,6 @@ const CONTENTS: Record<BoardStatus, ComponentType<OrderCardProps>> = {
   arrived: OutsideContent,
 };
 
-// Orders travel from left to right, as the tabs and the columns do.
-const ENTERING = FadeInLeft.duration(durations.normal);
-const EXITING = FadeOutRight.duration(durations.normal);
-
 export const OrderCard = memo(function OrderCard({
   status,
   order,
@@ -35,16 +30,14 @@ export const OrderCard = memo(function OrderCard({
   const Content = CONTENTS[status];
 
   return (
-    <Animated.View entering={ENTERING} exiting={EXITING}>
-      <Card
-        role="group"
-        aria-label={t('card.label', { number: order.number, name: order.customer.firstName })}
-        tone={status === 'arrived' ? 'gold' : 'neutral'}
-        style={isNarrow && styles.narrowCard}
-      >
-        <Content order={order} actions={actions} />
-      </Card>
-    </Animated.View>
+    <Card
+      role="group"
+      aria-label={t('card.label', { number: order.number, name: order.customer.firstName })}
+      tone={status === 'arrived' ? 'gold' : 'neutral'}
+      style={isNarrow && styles.narrowCard}
+    >
+      <Content order={order} actions={actions} />
+    </Card>
   );
 });
 

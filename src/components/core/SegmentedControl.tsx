@@ -8,7 +8,13 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { colors, durations, radii, sizes, spacing } from '@/constants';
 
@@ -21,6 +27,7 @@ const COMPACT_SEGMENT_COUNT = 4;
 const MIN_INLINE_COUNTS_WIDTH = 375;
 /** Keeps every segment in view with large system text. */
 const MAX_LABEL_SCALE = 1.3;
+const COUNT_PULSE_SCALE = 1.3;
 
 interface SegmentOption<Value> {
   value: Value;
@@ -44,9 +51,29 @@ function Indicator({ layout, isTall }: { layout: LayoutRectangle; isTall: boolea
   return <Animated.View style={[styles.indicator, isTall && styles.tallIndicator, position]} />;
 }
 
-function CountBadge({ count }: { count: number }): ReactElement {
+/** Pulses when `count` rises, which shows the segment that has gained an entry. */
+function CountBadge({
+  count,
+  showsZero,
+}: {
+  count: number;
+  showsZero: boolean;
+}): ReactElement | null {
+  const previousCountRef = useRef(count);
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    if (count > previousCountRef.current) {
+      const timing = { duration: durations.normal };
+      scale.set(withSequence(withTiming(COUNT_PULSE_SCALE, timing), withTiming(1, timing)));
+    }
+    previousCountRef.current = count;
+  }, [count, scale]);
+
+  if (count === 0 && !showsZero) return null;
   return (
-    <View style={[styles.count, count > 0 && styles.filledCount]}>
+    <Animated.View style={[styles.count, count > 0 && styles.filledCount, pulse]}>
       <Text
         variant="smallStrong"
         color={count > 0 ? 'onBright' : 'onAction'}
@@ -55,7 +82,7 @@ function CountBadge({ count }: { count: number }): ReactElement {
       >
         {count}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -119,7 +146,9 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </Text>
               {/* A stacked zero keeps the labels on one line. */}
-              {option.count || areCountsStacked ? <CountBadge count={option.count ?? 0} /> : null}
+              {option.count !== undefined && (
+                <CountBadge count={option.count} showsZero={areCountsStacked} />
+              )}
             </Touchable>
           ))}
         </View>
@@ -162,7 +191,7 @@ const styles = StyleSheet.create({
   stackedSegment: {
     flexDirection: 'column-reverse',
     gap: spacing.xxs,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xs + spacing.xxs,
   },
   count: {
     minWidth: sizes.countBadge,
