@@ -16,6 +16,7 @@ import {
 import { answerRequests, editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const TABLET_VIEWPORT = { width: 1180, height: 820 };
+const PORTRAIT_TABLET_VIEWPORT = { width: 820, height: 1180 };
 const BOARD_PATH = /^\/shops\/.+\/board$/;
 const SHOP_PATH = /^\/shops\/[^/]+$/;
 const CARD_PAYMENT = { paymentMethod: 'card_in_app', paymentToken: 'test_approve' };
@@ -203,6 +204,9 @@ test.describe('the seeded shop', () => {
     await waitForText(page, t('board:connection.live'));
     await waitForText(page, 'Louis');
     await capture(page, 'board-tablet');
+
+    await page.setViewportSize(PORTRAIT_TABLET_VIEWPORT);
+    await capture(page, 'board-tablet-portrait');
   });
 });
 

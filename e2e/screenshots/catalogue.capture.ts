@@ -69,6 +69,9 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await clickButton(page, t('core:back'));
   await clickButton(page, t('core:discard.confirm'));
 
+  await page.getByText(t('catalogue:filters.unavailable', { count: 1 })).click();
+  await capture(page, 'catalogue-unavailable');
+
   await page.getByRole('searchbox').fill('Kouign-amann');
   await capture(page, 'catalogue-no-match');
   await clickButton(page, t('catalogue:noMatch.showAll'));
@@ -114,6 +117,11 @@ test('catalogue', async ({ openApp, capture, t }) => {
   await uploadCsv(page, chooseFile, 'Nom;Prix\n"Pain;1\n');
   await waitForText(page, t('catalogueImport:file.failed'));
   await capture(page, 'import-file-error');
+
+  await uploadCsv(page, chooseFile, 'Désignation;Prix HT\nBaguette;1,33\n');
+  await waitForText(page, t('catalogueImport:mapping.taxTitle'));
+  await capture(page, 'import-without-tax');
+  await clickButton(page, t('core:back'));
 
   await uploadCsv(page, chooseFile, PRICE_UPDATE_CSV);
   await waitForText(page, t('catalogueImport:mapping.title'));

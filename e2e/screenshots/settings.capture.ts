@@ -10,9 +10,16 @@ import { failRequests, goOffline, holdRequests } from './network';
 const SHOP_PATH = /^\/shops\/[^/]+$/;
 
 test('settings', async ({ openApp, capture, t }) => {
-  const page = await openApp({ account: await signInSeededAccount('merchant'), path: '/settings' });
+  const merchant = await signInSeededAccount('merchant');
+  const page = await openApp({ account: merchant, path: '/settings' });
   await waitForText(page, t('settings:orderTaking.switch'));
   await capture(page, 'settings');
+
+  await clickButton(page, t('settings:orderTaking.pauseFor', { count: 15 }));
+  await waitForText(page, t('settings:orderTaking.resume'));
+  await capture(page, 'settings-paused');
+  await clickButton(page, t('settings:orderTaking.resume'));
+  await waitForText(page, t('settings:orderTaking.pausePrompt'));
 
   await pressButton(page, t('settings:preparation.title'));
   await capture(page, 'settings-preparation');
@@ -34,7 +41,13 @@ test('settings', async ({ openApp, capture, t }) => {
 
   await pressButton(page, t('settings:stoppingPoint.title'));
   await capture(page, 'stopping-point');
+  await page
+    .getByLabel(t('settings:stoppingPoint.mapLabel'))
+    .click({ position: { x: 240, y: 70 } });
+  await waitForText(page, t('settings:stoppingPoint.useDoor'));
+  await capture(page, 'stopping-point-moved');
   await clickButton(page, t('core:back'));
+  await clickButton(page, t('core:discard.confirm'));
 
   await pressButton(page, t('settings:address.title'));
   await capture(page, 'shop-address');
@@ -70,6 +83,12 @@ test('first settings', async ({ openApp, capture, t }) => {
   await pressButton(page, t('shops:weekdays.tuesday'));
   await findControl(page, 'checkbox', t('shops:weekdays.sunday').slice(0, 3)).click();
   await capture(page, 'shop-hours-day');
+  const opensField = page.getByLabel(t('settings:hours.opens'), { exact: true });
+  await opensField.fill('25');
+  await clickButton(page, t('settings:hours.done'));
+  await waitForText(page, t('settings:hours.invalidTime'));
+  await capture(page, 'shop-hours-day-error');
+  await opensField.fill('8');
   await clickButton(page, t('settings:hours.done'));
   await clickButton(page, t('settings:save'));
 

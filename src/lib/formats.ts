@@ -32,6 +32,8 @@ export interface Formatters {
   formatDate: InstantFormatter;
   /** 10 Jan, 17:02 */
   formatDateTime: InstantFormatter;
+  /** January 2027 */
+  formatMonth: InstantFormatter;
   /** Sunday */
   formatWeekday: InstantFormatter;
   /** just now, 2 min ago, 3 h ago, 2 days ago */
@@ -102,6 +104,7 @@ function createFormatters(language: Language): Formatters {
     formatShortDate: createInstantFormatter(locale, SHORT_DATE_OPTIONS),
     formatDate: createInstantFormatter(locale, { day: 'numeric', month: 'long', year: 'numeric' }),
     formatDateTime: createInstantFormatter(locale, { ...SHORT_DATE_OPTIONS, ...TIME_OPTIONS }),
+    formatMonth: createInstantFormatter(locale, { month: 'long', year: 'numeric' }),
     formatWeekday: createInstantFormatter(locale, { weekday: 'long' }),
     formatAge,
   };

@@ -35,6 +35,18 @@ describe('layout', () => {
     expect(listCardLabels()).toHaveLength(4);
   });
 
+  test('a tablet with large text has tabs instead of columns', async () => {
+    await renderBoard([], { windowSize: { width: 1180, height: 820, fontScale: 2 } });
+
+    expect(screen.getAllByRole('tab')).toHaveLength(4);
+  });
+
+  test('a narrow phone shows a count of zero on each empty tab', async () => {
+    await renderBoard([buildOrder()], { windowSize: { width: 320, height: 640 } });
+
+    expect(screen.getAllByText('0')).toHaveLength(3);
+  });
+
   test('a notification opens the tab of its order', async () => {
     await renderBoard(ORDER_IN_EACH_STATUS, { params: { orderId: 'order-3' } });
 
@@ -85,6 +97,14 @@ describe('connection', () => {
     act(() => onlineManager.setOnline(false));
 
     expect(screen.getByText('Offline: no orders can reach you')).toBeOnTheScreen();
+  });
+
+  test('the offline warning keeps its retry with large text', async () => {
+    await renderBoard([], { windowSize: { width: 390, height: 844, fontScale: 2 } });
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   test('a failed poll warns and keeps the cards', async () => {
@@ -147,6 +167,12 @@ describe('shop state', () => {
 
     expect(screen.getByText('This shop is suspended')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeEnabled();
+  });
+
+  test('the empty board of a closed shop says that customers cannot order', async () => {
+    await renderBoard([], { shop: { isOpen: false, closedReason: 'outside_hours' } });
+
+    expect(screen.getByText('Customers cannot order right now.')).toBeOnTheScreen();
   });
 
   test('a new shop is told what it lacks', async () => {

@@ -127,6 +127,14 @@ describe('a waiting car', () => {
     expect(screen.getByRole('button', { name: 'Camille is outside' })).toBeOnTheScreen();
   });
 
+  test('is announced without a first name that is too long for the banner', async () => {
+    const customer = { ...buildArrivedOrder().customer, firstName: 'Marie-Bénédicte Anne' };
+
+    await renderBoard([buildArrivedOrder({ customer })]);
+
+    expect(screen.getByRole('button', { name: 'A customer is outside' })).toBeOnTheScreen();
+  });
+
   test('leads to the Outside tab', async () => {
     await renderBoard([buildArrivedOrder()]);
 

@@ -65,6 +65,21 @@ test('goes back to the previous month', async () => {
   );
 });
 
+test('names a month instead of giving its dates', async () => {
+  await renderSales(buildSales({ startDate: '2027-01-01', endDate: '2027-01-31' }));
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Month' }));
+
+  expect(await screen.findByText('January 2027')).toBeOnTheScreen();
+});
+
+test('names the current period when its sales failed to load', async () => {
+  await renderSales(NO_CONNECTION);
+  await screen.findByText('No connection');
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
+});
+
 test('cannot go past the current period', async () => {
   await renderSales();
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/core';
+import { Text, useIsTextLarge } from '@/components/core';
 import { spacing } from '@/constants';
 import { useShop } from '@/hooks/useShops';
 import { useStaffShopId } from '@/hooks/useStaffShopId';
@@ -13,13 +13,26 @@ import { ShopStateControl } from './ShopStateControl';
 export function BoardHeader(): ReactElement {
   const { t } = useTranslation('board');
   const { data: shop } = useShop(useStaffShopId());
+  const title = (
+    <Text role="heading" variant="title">
+      {t('title')}
+    </Text>
+  );
 
+  // The shop's name would take one more line from the orders.
+  if (useIsTextLarge()) {
+    return (
+      <View style={[styles.header, styles.titleRow, styles.wrappedRow]}>
+        {title}
+        <LiveIndicator />
+        {shop && <ShopStateControl shop={shop} />}
+      </View>
+    );
+  }
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="title">
-          {t('title')}
-        </Text>
+        {title}
         {shop && <ShopStateControl shop={shop} />}
       </View>
       <View style={styles.subtitleRow}>
@@ -43,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  wrappedRow: { rowGap: spacing.sm },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shopName: { flexShrink: 1 },
 });

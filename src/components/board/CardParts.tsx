@@ -40,7 +40,7 @@ export function CardHeader({ order, badge, trailing }: CardHeaderProps): ReactEl
         {!isNarrow && !isTextLarge && <RingedInitial name={order.customer.firstName} />}
         <View style={styles.text}>
           <CardRow>
-            <Text variant="bodyStrong" style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {order.customer.firstName}
             </Text>
             {badge}
@@ -92,9 +92,10 @@ interface CardNoteProps {
 }
 
 export function CardNote({ icon, color, text }: CardNoteProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.note}>
-      <Icon name={icon} color={color} />
+      {!isTextLarge && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} style={styles.text}>
         {text}
       </Text>

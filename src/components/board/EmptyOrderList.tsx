@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Illustration, Text } from '@/components/core';
 import { colors, type IllustrationName, radii, sizes, spacing } from '@/constants';
+import { useShop } from '@/hooks/useShops';
+import { useStaffShopId } from '@/hooks/useStaffShopId';
 import { BOARD_STATUSES, type BoardStatus, type OrdersByStatus } from './boardRules';
 
 const ILLUSTRATIONS: Record<BoardStatus, IllustrationName> = {
@@ -12,6 +14,13 @@ const ILLUSTRATIONS: Record<BoardStatus, IllustrationName> = {
   ready: 'shopping-bags',
   arrived: 'oncoming-automobile',
 };
+
+function useEmptyMessage(status: BoardStatus): string {
+  const { t } = useTranslation('board');
+  const { data: shop } = useShop(useStaffShopId());
+  const isClosed = Boolean(shop?.closedReason);
+  return t(status === 'submitted' && isClosed ? 'empty.closedMessage' : `empty.${status}.message`);
+}
 
 interface EmptyTabProps {
   status: BoardStatus;
@@ -22,12 +31,13 @@ interface EmptyTabProps {
 /** Offers the first tab that has orders, if there is one. */
 export function EmptyTab({ status, ordersByStatus, onSelectStatus }: EmptyTabProps): ReactElement {
   const { t } = useTranslation('board');
+  const message = useEmptyMessage(status);
   const busyStatus = BOARD_STATUSES.find((candidate) => ordersByStatus[candidate].length > 0);
   return (
     <EmptyState
       illustration={ILLUSTRATIONS[status]}
       title={t(`empty.${status}.title`)}
-      message={t(`empty.${status}.message`)}
+      message={message}
       action={
         busyStatus && {
           label: t('empty.action', { column: t(`columns.${busyStatus}`) }),
@@ -40,6 +50,7 @@ export function EmptyTab({ status, ordersByStatus, onSelectStatus }: EmptyTabPro
 
 export function EmptyColumn({ status }: { status: BoardStatus }): ReactElement {
   const { t } = useTranslation('board');
+  const message = useEmptyMessage(status);
   return (
     <View style={styles.column}>
       <Illustration name={ILLUSTRATIONS[status]} size={sizes.tile} />
@@ -47,7 +58,7 @@ export function EmptyColumn({ status }: { status: BoardStatus }): ReactElement {
         {t(`empty.${status}.title`)}
       </Text>
       <Text variant="caption" color="muted" align="center">
-        {t(`empty.${status}.message`)}
+        {message}
       </Text>
     </View>
   );

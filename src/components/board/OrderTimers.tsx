@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@/apis/orders';
 import { Badge, Text } from '@/components/core';
+import type { TextVariant } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getMinutesUntil } from './boardRules';
@@ -19,7 +20,8 @@ export function OrderAge({ order }: { order: Order }): ReactElement {
   const age = formatAge(currentTime - Date.parse(order.submittedAt)).replaceAll(' ', '\u00A0');
   return (
     <Text variant="caption" color="muted">
-      {order.number} · {age}
+      {/* A card that is outside shows its wait instead. */}
+      {order.status === 'arrived' ? order.number : `${order.number} · ${age}`}
     </Text>
   );
 }
@@ -67,7 +69,7 @@ export function ReadyTimeBadge({ expectedReadyAt, timeZone }: ReadyTimeBadgeProp
 
 interface WaitTimerProps {
   order: Order;
-  variant: 'title' | 'bodyStrong';
+  variant: TextVariant;
 }
 
 export function WaitTimer({ order, variant }: WaitTimerProps): ReactElement {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Order, postOrderAction } from '@/apis/orders';
 import { Button, ColourSwatch, Icon, NumberPlate, Text } from '@/components/core';
-import { sizes, spacing } from '@/constants';
+import { sizes, spacing, type TextVariant } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
 import { useOrderMutation } from '@/hooks/useOrderActions';
 import { needsAgeCheck } from './boardRules';
@@ -17,8 +17,12 @@ import { AmountDue } from './CardPayment';
 import { WaitTimer } from './OrderTimers';
 import { useBoardLayout } from './useBoardLayout';
 
-/** A longer note is a sentence, which heading type would spread over the whole card. */
-const MAX_HEADING_NOTE_LENGTH = 24;
+/** Heading type would spread a longer text over the whole card. */
+const MAX_HEADING_LENGTH = 24;
+
+function getDetailVariant(text: string): TextVariant {
+  return text.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading';
+}
 
 function WaitingVehicle({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('board');
@@ -32,8 +36,8 @@ function WaitingVehicle({ order }: { order: Order }): ReactElement {
       <View style={styles.details}>
         {vehicle && (
           <View style={styles.detail}>
-            <ColourSwatch colour={vehicle.colour} />
-            <Text variant="heading" style={styles.detailText}>
+            <ColourSwatch colour={vehicle.colour} size={sizes.iconLarge} />
+            <Text variant={getDetailVariant(getVehicleLabel(vehicle))} style={styles.detailText}>
               {getVehicleLabel(vehicle)}
             </Text>
           </View>
@@ -42,7 +46,7 @@ function WaitingVehicle({ order }: { order: Order }): ReactElement {
           <View style={styles.detail}>
             <Icon name="local-parking" size={sizes.iconLarge} color="gold" />
             <Text
-              variant={parkingNote.length > MAX_HEADING_NOTE_LENGTH ? 'bodyStrong' : 'heading'}
+              variant={getDetailVariant(parkingNote)}
               accessibilityLabel={t('outside.parkingNote', { note: parkingNote })}
               style={styles.detailText}
             >

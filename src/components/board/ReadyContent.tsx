@@ -7,7 +7,7 @@ import { spacing } from '@/constants';
 
 import type { OrderCardProps } from './cardActions';
 import { CardLines } from './CardLines';
-import { CallButton, CardBadges, CardHeader, CardRow } from './CardParts';
+import { CallButton, CardBadges, CardHeader } from './CardParts';
 import { AmountDue } from './CardPayment';
 
 export function ReadyContent({ order, actions }: OrderCardProps): ReactElement {
@@ -20,7 +20,7 @@ export function ReadyContent({ order, actions }: OrderCardProps): ReactElement {
       <CardBadges order={order} />
       <CardLines order={order} />
       <AmountDue order={order} />
-      <CardRow>
+      <View style={styles.footer}>
         {vehicle && <NumberPlate plate={vehicle.plate} />}
         <View style={styles.actions}>
           <Button
@@ -32,12 +32,13 @@ export function ReadyContent({ order, actions }: OrderCardProps): ReactElement {
           />
           <CallButton order={order} />
         </View>
-      </CardRow>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   actions: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
   closeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Card, Icon, Text, useIsScreenNarrow } from '@/components/core';
+import { Card, Icon, Text, useIsScreenNarrow, useIsTextLarge } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 
 import { WaitTimer } from './OrderTimers';
+
+/** A longer first name would push the rest of the sentence out of the banner. */
+const MAX_NAME_LENGTH = 16;
 
 interface WaitingCarBannerProps {
   /** The orders that are outside, longest wait first. */
@@ -23,10 +26,14 @@ export function WaitingCarBanner({
 }: WaitingCarBannerProps): ReactElement | null {
   const { t } = useTranslation('board');
   const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const [order] = orders;
   if (!order) return null;
 
-  const title = t('outside.banner', { count: orders.length, name: order.customer.firstName });
+  const { firstName } = order.customer;
+  const name = firstName.length > MAX_NAME_LENGTH ? t('outside.unnamedCustomer') : firstName;
+  const title = t('outside.banner', { count: orders.length, name });
+  const variant = isTextLarge ? 'smallStrong' : 'bodyStrong';
   return (
     <Card
       tone="gold"
@@ -34,12 +41,12 @@ export function WaitingCarBanner({
       onPress={() => onPress(order)}
       style={[styles.banner, style]}
     >
-      <Icon name="directions-car" size={sizes.iconLarge} color="gold" />
-      <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+      {!isTextLarge && <Icon name="directions-car" size={sizes.iconLarge} color="gold" />}
+      <Text variant={variant} numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <WaitTimer order={order} variant="bodyStrong" />
-      {!isScreenNarrow && <Icon name="chevron-right" size={sizes.iconLarge} />}
+      <WaitTimer order={order} variant={variant} />
+      {!isScreenNarrow && !isTextLarge && <Icon name="chevron-right" size={sizes.iconLarge} />}
     </Card>
   );
 }

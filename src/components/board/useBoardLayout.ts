@@ -15,8 +15,9 @@ interface BoardLayout {
 }
 
 export function useBoardLayout(): BoardLayout {
-  const { width, height } = useWindowDimensions();
-  const hasColumns = width >= MIN_COLUMNS_WIDTH && height >= MIN_COLUMNS_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const hasColumns =
+    width >= MIN_COLUMNS_WIDTH * Math.max(fontScale, 1) && height >= MIN_COLUMNS_HEIGHT;
   const isNarrow = width < (hasColumns ? MIN_ROOMY_COLUMNS_WIDTH : MIN_ROOMY_TABS_WIDTH);
   const fitsLargePlate = !isNarrow || width >= MIN_LARGE_PLATE_COLUMNS_WIDTH;
   return { hasColumns, isNarrow, plateSize: fitsLargePlate ? 'large' : 'medium' };

@@ -89,7 +89,8 @@ export function CatalogueList({
               illustration={
                 emptyCause === 'unavailable' ? 'check-mark-button' : 'magnifying-glass-tilted-left'
               }
-              title={t(`noMatch.${emptyCause}`, { query })}
+              title={t(`noMatch.${emptyCause}`)}
+              message={query && t('noMatch.searchMessage', { query })}
               action={{ label: t('noMatch.showAll'), onPress: showAllItems }}
             />
           )

@@ -28,8 +28,8 @@ export function DeleteItemSheet({ item, onClose, onDeleted }: DeleteItemSheetPro
     <ConfirmSheet
       visible={item !== null}
       onClose={onClose}
-      title={t('deleteNamed', { name: item?.name })}
-      message={t('deleteItem.message')}
+      title={t('deleteItem.title')}
+      message={t('deleteItem.message', { name: item?.name })}
       confirmLabel={t('delete')}
       confirmVariant="danger"
       loading={deletion.isPending}

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { radii, spacing, type TextColor } from '@/constants';
+import { radii, spacing, type TextColor, typography } from '@/constants';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** A longer value does not fit a third of a phone's width in heading type. */
+const MAX_HEADING_LENGTH = 7;
 
 interface StatTileProps {
   label: string;
@@ -26,7 +29,14 @@ export function StatTile({
   return (
     <Card accessible style={[styles.tile, style]}>
       {icon && <Icon name={icon} color={color === 'primary' ? 'action' : color} />}
-      <Text variant="heading" color={color} tabular adjustsFontSizeToFit numberOfLines={1}>
+      <Text
+        variant={value.length > MAX_HEADING_LENGTH ? 'price' : 'heading'}
+        color={color}
+        tabular
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        style={styles.value}
+      >
         {value}
       </Text>
       <Text variant="small" color="muted">
@@ -38,4 +48,5 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xs, padding: spacing.md, borderRadius: radii.banner },
+  value: { lineHeight: typography.heading.lineHeight },
 });

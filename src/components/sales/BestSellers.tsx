@@ -17,24 +17,30 @@ export function BestSellers({ sales }: { sales: Sales }): ReactElement {
 
   return (
     <RowGroup title={t('bestSellers.title')}>
-      {sales.bestSellers.map(({ itemId, name, qty, totalCents }) => (
-        <Row
-          key={itemId}
-          label={name}
-          description={t('bestSellers.qty', { count: qty })}
-          leading={
-            <ImageTile illustration={getItemIllustration(name, '', trade)} size={sizes.tileSmall} />
-          }
-          value={isTextLarge ? formatMoney(totalCents) : undefined}
-          trailing={
-            !isTextLarge && (
+      {sales.bestSellers.map(({ itemId, name, qty, totalCents }) => {
+        const qtySold = t('bestSellers.qty', { count: qty });
+        const total = formatMoney(totalCents);
+        if (isTextLarge)
+          return <Row key={itemId} label={name} description={`${qtySold} · ${total}`} />;
+        return (
+          <Row
+            key={itemId}
+            label={name}
+            description={qtySold}
+            leading={
+              <ImageTile
+                illustration={getItemIllustration(name, '', trade)}
+                size={sizes.tileSmall}
+              />
+            }
+            trailing={
               <Text variant="price" color="gold">
-                {formatMoney(totalCents)}
+                {total}
               </Text>
-            )
-          }
-        />
-      ))}
+            }
+          />
+        );
+      })}
     </RowGroup>
   );
 }

@@ -18,10 +18,13 @@ interface PeriodNavigatorProps {
 
 export function PeriodNavigator({ params, sales, onChange }: PeriodNavigatorProps): ReactElement {
   const { t } = useTranslation('sales');
-  const { formatDate, formatShortDate } = useFormatters();
+  const { formatDate, formatMonth, formatShortDate } = useFormatters();
   const { period, periodsAgo } = params;
 
-  function formatRange({ startDate, endDate }: Sales): string {
+  function describePeriod(): string {
+    if (!sales) return periodsAgo === 0 ? t(`current.${period}`) : '';
+    const { startDate, endDate } = sales;
+    if (period === 'month') return formatMonth(startDate, CALENDAR_TIME_ZONE);
     if (startDate === endDate) return formatDate(endDate, CALENDAR_TIME_ZONE);
     const start = formatShortDate(startDate, CALENDAR_TIME_ZONE);
     const end = formatShortDate(endDate, CALENDAR_TIME_ZONE);
@@ -35,8 +38,13 @@ export function PeriodNavigator({ params, sales, onChange }: PeriodNavigatorProp
         label={t(`previous.${period}`)}
         onPress={() => onChange({ period, periodsAgo: periodsAgo + 1 })}
       />
-      <Text aria-live="polite" variant="label" align="center" style={styles.range}>
-        {sales && formatRange(sales)}
+      <Text
+        aria-live="polite"
+        variant="label"
+        align="center"
+        style={[styles.range, sales && period === 'month' && styles.month]}
+      >
+        {describePeriod()}
       </Text>
       <IconButton
         icon="chevron-right"
@@ -51,4 +59,5 @@ export function PeriodNavigator({ params, sales, onChange }: PeriodNavigatorProp
 const styles = StyleSheet.create({
   navigator: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   range: { flex: 1 },
+  month: { textTransform: 'capitalize' },
 });

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Sales } from '@/apis/sales';
-import { Card, RingedIllustration, Text } from '@/components/core';
+import {
+  Card,
+  RingedIllustration,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { colors, radii, sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -16,11 +22,15 @@ const PAYMENT_METHODS = [
 export function TakingsCard({ sales }: { sales: Sales }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatMoney } = useFormatters();
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card style={styles.card}>
       <View accessible style={styles.hero}>
-        <RingedIllustration name="euro-banknote" size={sizes.tile} />
+        {!isScreenNarrow && !isTextLarge && (
+          <RingedIllustration name="euro-banknote" size={sizes.tile} />
+        )}
         <View>
           <Text variant="overline" color="muted">
             {t('takings')}
@@ -39,8 +49,8 @@ export function TakingsCard({ sales }: { sales: Sales }): ReactElement {
         {PAYMENT_METHODS.map(({ key, color }) => (
           <View key={key} accessible style={styles.legendRow}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <View style={styles.methodAndAmount}>
-              <View style={styles.method}>
+            <View style={[styles.text, !isTextLarge && styles.legendRow]}>
+              <View style={!isTextLarge && styles.text}>
                 <Text variant="label">{t(key)}</Text>
                 <Text variant="small" color="muted">
                   {t('orderCount', { count: sales[key].orderCount })}
@@ -58,16 +68,7 @@ export function TakingsCard({ sales }: { sales: Sales }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  // An amount that does not fit beside its payment method moves under it.
-  methodAndAmount: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  method: { maxWidth: '100%' },
+  text: { flex: 1 },
   splitBar: {
     flexDirection: 'row',
     height: spacing.sm,

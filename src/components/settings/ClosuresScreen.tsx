@@ -30,11 +30,11 @@ function isSameRange(first: DateRange, second: DateRange | null): boolean {
 
 function ClosureList({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('settings');
-  const { currentDate, closures, describeClosure } = useClosures(shop);
+  const { currentDate, closures, describeClosure, describePeriod } = useClosures(shop);
   const { mutate, isPending } = useUpdateShop(shop.id);
   const [openSheet, setOpenSheet] = useState<'add' | 'remove' | null>(null);
   const [range, setRange] = useState<DateRange | null>(null);
-  const dates = range ? describeClosure(range) : '';
+  const dates = range ? describePeriod(range) : '';
   const otherClosures = closures.filter((closure) => !isSameRange(closure, range));
   const isFull = closures.length >= MAX_CLOSURE_COUNT;
   const closeSheet = (): void => setOpenSheet(null);
@@ -82,7 +82,7 @@ function ClosureList({ shop }: { shop: Shop }): ReactElement {
               trailing={
                 <IconButton
                   icon="delete-outline"
-                  label={t('closures.remove', { dates: describeClosure(closure) })}
+                  label={t('closures.remove', { dates: describePeriod(closure) })}
                   onPress={() => showSheet('remove', closure)}
                 />
               }

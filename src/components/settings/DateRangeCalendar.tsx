@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text, Touchable } from '@/components/core';
+import { IconButton, Text, Touchable, useIsTextLarge } from '@/components/core';
 import { colors, opacities, radii, sizes, spacing, tones } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addMonths, type DateRange, getMonth, listWeeks, selectDate } from '@/lib/calendar';
@@ -11,8 +11,6 @@ import { WEEKDAYS } from '@/lib/weeklyHours';
 const MAX_MONTHS_AHEAD = 18;
 /** Every month gets the height of the longest, so that the arrows stay under the finger. */
 const MAX_WEEK_COUNT = 6;
-/** Seven dates share the sheet's width. */
-const MAX_DATE_SCALE = 1.4;
 
 interface DateRangeCalendarProps {
   minDate: string;
@@ -26,10 +24,11 @@ export function DateRangeCalendar({
   onChange,
 }: DateRangeCalendarProps): ReactElement {
   const { t } = useTranslation(['settings', 'shops']);
-  const { locale, formatDate } = useFormatters();
+  const { formatDate, formatMonth } = useFormatters();
   const firstMonth = getMonth(minDate);
   const [month, setMonth] = useState(firstMonth);
-  const monthOptions = { month: 'long', year: 'numeric', timeZone: 'UTC' } as const;
+  // Seven dates share the sheet's width.
+  const dateVariant = useIsTextLarge() ? 'smallStrong' : 'bodyStrong';
 
   function renderDate(date: string): ReactElement {
     const isSelected = range !== null && date >= range.startDate && date <= range.endDate;
@@ -51,12 +50,7 @@ export function DateRangeCalendar({
           date < minDate && styles.disabled,
         ]}
       >
-        <Text
-          variant="bodyStrong"
-          color={isBoundary ? 'onBright' : 'primary'}
-          maxFontSizeMultiplier={MAX_DATE_SCALE}
-          tabular
-        >
+        <Text variant={dateVariant} color={isBoundary ? 'onBright' : 'primary'} tabular>
           {Number(date.slice(-2))}
         </Text>
       </Touchable>
@@ -73,7 +67,7 @@ export function DateRangeCalendar({
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.month}>
-          {new Intl.DateTimeFormat(locale, monthOptions).format(new Date(`${month}-01`))}
+          {formatMonth(`${month}-01`, 'UTC')}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Shop } from '@/apis/shops';
-import { Card, Divider, Illustration, Row, Text } from '@/components/core';
+import { Card, Divider, Illustration, Row, Text, useIsTextLarge } from '@/components/core';
 import { sizes, spacing } from '@/constants';
 import { useCatalogue } from '@/hooks/useCatalogue';
 
@@ -17,6 +17,7 @@ interface SetupChecklistProps {
 export function SetupChecklist({ shop, style }: SetupChecklistProps): ReactElement | null {
   const { t } = useTranslation('settings');
   const { data: catalogue } = useCatalogue(shop.id);
+  const isTextLarge = useIsTextLarge();
   if (!catalogue) return null;
 
   const hasItems = catalogue.categories.some(({ items }) => items.length > 0);
@@ -30,7 +31,7 @@ export function SetupChecklist({ shop, style }: SetupChecklistProps): ReactEleme
   return (
     <Card tone="gold" style={[styles.card, style]}>
       <View style={styles.header}>
-        <Illustration name="key" size={sizes.iconTile} />
+        {!isTextLarge && <Illustration name="key" size={sizes.iconTile} />}
         <View style={styles.titles}>
           <Text role="heading" variant="bodyStrong" color="gold">
             {t('setup.title', { count: remainingCount })}

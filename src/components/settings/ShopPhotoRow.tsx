@@ -5,6 +5,7 @@ import type { Shop, ShopPhotoKind } from '@/apis/shops';
 import { ImageTile, PhotoSheet, Row } from '@/components/core';
 import { colors, sizes } from '@/constants';
 import { useSetShopPhoto } from '@/hooks/useShopUpdates';
+import { getTradeIllustration } from '@/lib/trades';
 
 interface ShopPhotoRowProps {
   shop: Shop;
@@ -19,7 +20,11 @@ export function ShopPhotoRow({ shop, kind, label, help }: ShopPhotoRowProps): Re
   const { mutate: setPhoto, isPending } = useSetShopPhoto(shop.id, kind);
   const photoUrl = kind === 'cover' ? shop.coverPhotoUrl : shop.pickupPhotoUrl;
   const thumbnail = photoUrl ? (
-    <ImageTile illustration="convenience-store" photoUrl={photoUrl} size={sizes.tile} />
+    <ImageTile
+      illustration={getTradeIllustration(shop.category)}
+      photoUrl={photoUrl}
+      size={sizes.tile}
+    />
   ) : undefined;
 
   return (

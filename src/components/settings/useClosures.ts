@@ -11,6 +11,8 @@ interface Closures {
   /** Those that have not ended, earliest first. */
   closures: DateRange[];
   describeClosure: (closure: DateRange) => string;
+  /** For use inside a sentence, where French needs "le" or "du … au". */
+  describePeriod: (closure: DateRange) => string;
 }
 
 export function useClosures(shop: Shop): Closures {
@@ -18,13 +20,21 @@ export function useClosures(shop: Shop): Closures {
   const { formatShortDate } = useFormatters();
   const currentDate = getLocalDate(useCurrentTime(60_000), shop.timeZone);
 
-  function describeClosure({ startDate, endDate }: DateRange): string {
+  function formatDates({ startDate, endDate }: DateRange): { start: string; end: string } {
     // A date with no time is parsed as midnight UTC.
-    const start = formatShortDate(startDate, 'UTC');
-    const end = formatShortDate(endDate, 'UTC');
-    return startDate === endDate ? start : t('closures.range', { start, end });
+    return { start: formatShortDate(startDate, 'UTC'), end: formatShortDate(endDate, 'UTC') };
+  }
+
+  function describeClosure(closure: DateRange): string {
+    const dates = formatDates(closure);
+    return closure.startDate === closure.endDate ? dates.start : t('closures.range', dates);
+  }
+
+  function describePeriod(closure: DateRange): string {
+    const key = closure.startDate === closure.endDate ? 'periodDay' : 'periodRange';
+    return t(`closures.${key}`, formatDates(closure));
   }
 
   const closures = shop.closures.filter(({ endDate }) => endDate >= currentDate);
-  return { currentDate, closures, describeClosure };
+  return { currentDate, closures, describeClosure, describePeriod };
 }

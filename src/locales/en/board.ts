@@ -11,6 +11,7 @@ export const board = {
     accepted: { title: 'Nothing to prepare', message: 'Orders that you accept come here.' },
     ready: { title: 'Nothing to collect', message: 'Packed orders wait here for their driver.' },
     arrived: { title: 'Nobody outside', message: 'The plate shows here when a driver has parked.' },
+    closedMessage: 'Customers cannot order right now.',
     action: 'Go to {{column}}',
   },
   card: {
@@ -65,6 +66,7 @@ export const board = {
     waiting: 'waiting',
     banner_one: '{{name}} is outside',
     banner_other: '{{count}} cars are outside',
+    unnamedCustomer: 'A customer',
     parkingNote: 'Parked at: {{note}}',
     ageCheck: '18+: check the customer’s age',
     answerPrompt: 'Tell the driver',
@@ -96,7 +98,7 @@ export const board = {
     disconnected: 'Disconnected',
     offlineTitle: 'Offline: no orders can reach you',
     delayedTitle: 'Unstable connection',
-    delayedMessage: 'New orders may show up to 15 seconds late.',
+    delayedMessage: 'Orders can show 15 seconds late.',
   },
   shopStateHint: 'Pause or resume orders',
   notices: {

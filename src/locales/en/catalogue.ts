@@ -11,7 +11,6 @@ export const catalogue = {
   availabilityOf: 'Available: {{name}}',
   save: 'Save',
   delete: 'Delete',
-  deleteNamed: 'Delete “{{name}}”?',
   backToCatalogue: 'Back to the catalogue',
   filters: {
     all: 'All',
@@ -23,7 +22,8 @@ export const catalogue = {
     action: 'Add my first item',
   },
   noMatch: {
-    search: 'No item matches “{{query}}”',
+    search: 'No item found',
+    searchMessage: 'Nothing matches “{{query}}”.',
     category: 'No items in this category',
     unavailable: 'Everything is available',
     showAll: 'Show all items',
@@ -50,7 +50,8 @@ export const catalogue = {
     delete: 'Delete the item',
   },
   deleteItem: {
-    message: 'Customers will no longer see it. Past orders stay as they are.',
+    title: 'Delete this item?',
+    message: 'Customers will no longer see “{{name}}”. Past orders stay as they are.',
     done: 'Item deleted',
   },
   fields: {
@@ -112,6 +113,7 @@ export const catalogue = {
     emptyMessage: 'They group your items, like the shelves of your shop.',
   },
   deleteCategory: {
+    title: 'Delete this category?',
     empty: 'This category has no items.',
     question_one: 'It has {{count}} item. What should happen to it?',
     question_other: 'It has {{count, number}} items. What should happen to them?',

@@ -10,7 +10,7 @@ export const catalogueImport = {
     repeat: 'Repeat when prices change',
     repeatHint: 'Items are updated, never duplicated or deleted.',
     choose: 'Choose a file',
-    limits: 'CSV or Excel (.xlsx), up to 10 MB and 20,000 rows',
+    limits: 'CSV or Excel (.xlsx), up to 10\u00A0MB and 20,000 rows',
     failed: 'This file could not be read',
     malformedRow:
       'A quotation mark is misplaced on row {{rowNumber}}. Correct it, or save the file as .xlsx.',

@@ -2,6 +2,7 @@ export const sales = {
   title: 'Sales',
   subtitle: 'Tax included',
   periods: { day: 'Day', week: 'Week', month: 'Month' },
+  current: { day: 'Today', week: 'This week', month: 'This month' },
   previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
   next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   takings: 'Takings',

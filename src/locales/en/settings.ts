@@ -81,6 +81,8 @@ export const settings = {
     pickDates: 'Tap the first closed day, then the last.',
     confirm: 'Close {{dates}}',
     chooseDates: 'Choose the dates',
+    periodDay: '{{start}}',
+    periodRange: '{{start}} – {{end}}',
     range: '{{start}} – {{end}}',
     dayCount_one: '{{count}} day',
     dayCount_other: '{{count}} days',

@@ -11,7 +11,7 @@ export const board: typeof english = {
   empty: {
     submitted: {
       title: 'Pas de nouvelle commande',
-      message: 'Cet appareil sonnera à la prochaine.',
+      message: 'Cet appareil sonne dès qu’il en arrive une.',
     },
     accepted: { title: 'Rien à préparer', message: 'Les commandes acceptées arrivent ici.' },
     ready: {
@@ -22,6 +22,7 @@ export const board: typeof english = {
       title: 'Personne devant',
       message: 'La plaque s’affiche ici dès qu’un client est garé.',
     },
+    closedMessage: 'Les clients ne peuvent pas commander pour le moment.',
     action: 'Voir « {{column}} »',
   },
   card: {
@@ -66,7 +67,7 @@ export const board: typeof english = {
       outOfStock: 'Rupture de stock',
       tooBusy: 'Nous sommes débordés',
       closingSoon: 'Nous fermons bientôt',
-      specialRequest: 'Demande irréalisable',
+      specialRequest: 'Demande impossible à satisfaire',
     },
     otherReason: 'Autre motif',
     reasonRequired: 'Choisissez un motif ou écrivez-en un.',
@@ -76,6 +77,7 @@ export const board: typeof english = {
     waiting: 'd’attente',
     banner_one: '{{name}} est devant',
     banner_other: '{{count}} voitures devant',
+    unnamedCustomer: 'Un client',
     parkingNote: 'Emplacement : {{note}}',
     ageCheck: '18+ : vérifiez l’âge du client',
     answerPrompt: 'Prévenir le client',
@@ -109,13 +111,13 @@ export const board: typeof english = {
     live: 'En direct',
     connecting: 'Connexion',
     disconnected: 'Déconnecté',
-    offlineTitle: 'Hors ligne : aucune commande ne vous parvient',
+    offlineTitle: 'Hors ligne : vous ne recevez plus rien',
     delayedTitle: 'Connexion instable',
-    delayedMessage: 'Les commandes peuvent s’afficher avec 15 secondes de retard.',
+    delayedMessage: 'Les commandes peuvent avoir 15 secondes de retard.',
   },
   shopStateHint: 'Mettre en pause ou reprendre les commandes',
   notices: {
-    selfPaused: 'Commandes mises en pause',
+    selfPaused: 'Mise en pause automatique',
     selfPausedMessage: 'Trois commandes de suite ont expiré sans réponse.',
     paused: 'En pause jusqu’à {{time}}',
     notAccepting: 'Vous ne prenez pas de commandes',

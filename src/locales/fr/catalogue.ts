@@ -13,7 +13,6 @@ export const catalogue: typeof english = {
   availabilityOf: 'Disponible\u00A0: {{name}}',
   save: 'Enregistrer',
   delete: 'Supprimer',
-  deleteNamed: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
   backToCatalogue: 'Retour au catalogue',
   filters: {
     all: 'Tout',
@@ -25,13 +24,14 @@ export const catalogue: typeof english = {
     action: 'Ajouter un premier article',
   },
   noMatch: {
-    search: 'Aucun article pour «\u00A0{{query}}\u00A0»',
+    search: 'Aucun article trouvé',
+    searchMessage: 'Rien ne correspond à «\u00A0{{query}}\u00A0».',
     category: 'Aucun article dans cette catégorie',
     unavailable: 'Tout est disponible',
     showAll: 'Voir tous les articles',
   },
   missing: {
-    title: 'Ce n’est plus au catalogue',
+    title: 'Introuvable dans le catalogue',
     message: 'La suppression a peut-être été faite sur un autre appareil.',
   },
   tools: {
@@ -52,7 +52,9 @@ export const catalogue: typeof english = {
     delete: 'Supprimer l’article',
   },
   deleteItem: {
-    message: 'Vos clients ne le verront plus. Les commandes passées ne changent pas.',
+    title: 'Supprimer cet article\u00A0?',
+    message:
+      'Vos clients ne verront plus «\u00A0{{name}}\u00A0». Les commandes passées ne changent pas.',
     done: 'Article supprimé',
   },
   fields: {
@@ -75,7 +77,7 @@ export const catalogue: typeof english = {
     saved: 'Article enregistré',
     addPhoto: 'Ajouter une photo',
     changePhoto: 'Changer la photo',
-    illustrationHint: 'Sinon, vos clients voient ce dessin.',
+    illustrationHint: 'Sinon, vos clients voient cette image.',
     photoHint: 'Vos clients la voient à côté du nom.',
     photoRefused: 'Article enregistré sans sa nouvelle photo',
     priceHint: 'Le même qu’en boutique, TTC.',
@@ -89,7 +91,7 @@ export const catalogue: typeof english = {
     unitPrice: 'Vos clients voient\u00A0: {{unitPrice}}',
     invalidQuantity: 'Saisissez un nombre comme 250 ou 0,75.',
     ageRestricted: 'Interdit aux mineurs',
-    ageRestrictedHint: 'Un rappel vous invite à vérifier l’âge à la remise.',
+    ageRestrictedHint: 'Nous vous rappelons de vérifier l’âge du client.',
     tillTitle: 'Dans votre caisse',
     tillHint: 'Facultatif. Un import reconnaît ainsi l’article, même si son nom change.',
   },
@@ -114,6 +116,7 @@ export const catalogue: typeof english = {
     emptyMessage: 'Elles regroupent vos articles, comme les rayons de votre boutique.',
   },
   deleteCategory: {
+    title: 'Supprimer cette catégorie\u00A0?',
     empty: 'Cette catégorie ne contient aucun article.',
     question_one: 'Elle contient {{count}} article. Que faut-il en faire\u00A0?',
     question_other: 'Elle contient {{count, number}} articles. Que faut-il en faire\u00A0?',

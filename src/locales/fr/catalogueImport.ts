@@ -12,7 +12,7 @@ export const catalogueImport: typeof english = {
     repeat: 'Réimportez quand vos prix changent',
     repeatHint: 'Les articles sont mis à jour, sans doublon ni suppression.',
     choose: 'Choisir un fichier',
-    limits: 'CSV ou .xlsx, jusqu’à 10\u00A0Mo et 20\u00A0000 lignes',
+    limits: 'CSV ou Excel (.xlsx), jusqu’à 10\u00A0Mo et 20\u00A0000 lignes',
     failed: 'Ce fichier n’a pas pu être lu',
     malformedRow:
       'Un guillemet est mal placé à la ligne {{rowNumber}}. Corrigez-le, ou enregistrez le fichier au format Excel.',
@@ -73,6 +73,6 @@ export const catalogueImport: typeof english = {
   },
   result: {
     title: 'Votre catalogue est à jour',
-    message: 'Vos clients voient ces prix, datés d’aujourd’hui.',
+    message: 'Vos clients voient déjà ces prix, avec la date du jour.',
   },
 };

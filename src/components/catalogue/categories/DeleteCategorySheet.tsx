@@ -88,7 +88,8 @@ export function DeleteCategorySheet({
     <Sheet
       visible={Boolean(category)}
       onClose={formProps.onClose}
-      title={t('deleteNamed', { name: category?.name })}
+      title={t('deleteCategory.title')}
+      subtitle={category?.name}
     >
       {category && <DeletionForm category={category} {...formProps} />}
     </Sheet>

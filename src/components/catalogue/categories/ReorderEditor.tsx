@@ -12,6 +12,7 @@ import {
   Screen,
   Text,
   UnsavedChangesGuard,
+  useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
@@ -45,6 +46,7 @@ export function ReorderEditor({
 }: ReorderEditorProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const isTextLarge = useIsTextLarge();
+  const isScreenNarrow = useIsScreenNarrow();
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const [movedId, setMovedId] = useState<string>();
   const sortedEntries = useMemo(() => sortEntries(entries, draftIds), [entries, draftIds]);
@@ -67,12 +69,15 @@ export function ReorderEditor({
   function renderEntry({ item: entry, index }: { item: Entry; index: number }): ReactElement {
     const { name } = entry;
     return (
-      <Card tone={entry.id === movedId ? 'action' : 'neutral'} style={styles.card}>
+      <Card
+        tone={entry.id === movedId ? 'action' : 'neutral'}
+        style={[styles.card, isTextLarge && styles.wrappingCard]}
+      >
         <Text variant="label" color="muted" tabular style={styles.position}>
           {index + 1}
         </Text>
         <Text
-          variant="bodyStrong"
+          variant={isScreenNarrow ? 'label' : 'bodyStrong'}
           numberOfLines={3}
           style={isTextLarge ? styles.fullWidthName : styles.name}
         >
@@ -121,7 +126,7 @@ export function ReorderEditor({
       <List
         gap={spacing.sm}
         data={sortedEntries}
-        extraData={[sortedEntries, isTextLarge]}
+        extraData={[sortedEntries, isScreenNarrow, isTextLarge]}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
       />
@@ -133,7 +138,6 @@ export function ReorderEditor({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 0,
@@ -141,6 +145,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.banner,
   },
+  wrappingCard: { flexWrap: 'wrap', paddingTop: spacing.md },
   position: { minWidth: sizes.iconLarge, paddingRight: spacing.sm },
   name: { flex: 1 },
   // Leaves no room for the buttons, which move to the next line.

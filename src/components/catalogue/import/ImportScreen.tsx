@@ -54,7 +54,6 @@ export function ImportScreen(): ReactElement {
   if (preview.data) {
     return (
       <PreviewStep
-        fileName={source.file.name}
         report={preview.data}
         isLoading={apply.isPending}
         onBack={returnToPreviousStep}

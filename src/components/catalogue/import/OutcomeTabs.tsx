@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportReport } from '@/apis/catalogueFiles';
-import { Card, Text } from '@/components/core';
+import { Card, Text, useIsTextLarge } from '@/components/core';
 import { radii, spacing, type Tone, tones } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -26,6 +26,7 @@ interface OutcomeTabsProps {
 export function OutcomeTabs({ report, value, onChange }: OutcomeTabsProps): ReactElement {
   const { t } = useTranslation('catalogueImport');
   const { formatNumber } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="tablist" style={styles.tabs}>
       {OUTCOMES.map((outcome) => {
@@ -40,7 +41,11 @@ export function OutcomeTabs({ report, value, onChange }: OutcomeTabsProps): Reac
             aria-selected={outcome === value}
             tone={outcome === value ? tone : 'neutral'}
             onPress={() => onChange(outcome)}
-            style={[styles.tab, outcome === value && { borderColor: tones[tone].solid }]}
+            style={[
+              styles.tab,
+              isTextLarge && styles.halfWidthTab,
+              outcome === value && { borderColor: tones[tone].solid },
+            ]}
           >
             <Text variant="heading" color={rowCount > 0 ? tones[tone].text : 'muted'} tabular>
               {formatNumber(rowCount)}
@@ -65,10 +70,12 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
+    minWidth: '20%',
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
+  halfWidthTab: { flexBasis: '40%', paddingVertical: spacing.xs },
 });

@@ -10,7 +10,6 @@ import { type ReportEntry, ReportRow } from './ReportRow';
 const ESTIMATED_ROW_HEIGHT = 70;
 
 interface PreviewStepProps {
-  fileName: string;
   report: ImportReport;
   isLoading: boolean;
   onBack: () => void;
@@ -18,7 +17,6 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({
-  fileName,
   report,
   isLoading,
   onBack,
@@ -44,7 +42,7 @@ export function PreviewStep({
       header={
         <DetailHeader
           title={t('preview.title')}
-          subtitle={`${t('step', { number: 3 })} · ${fileName}`}
+          subtitle={t('step', { number: 3 })}
           onBack={onBack}
         />
       }

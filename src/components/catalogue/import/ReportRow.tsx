@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/apis/types';
-import { Text } from '@/components/core';
+import { Text, useIsTextLarge } from '@/components/core';
 import { colors, sizes, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -12,6 +12,7 @@ export type ReportEntry = Schemas['AcceptedRow'] | Schemas['ChangedRow'] | Schem
 export const ReportRow = memo(function ReportRow({ entry }: { entry: ReportEntry }): ReactElement {
   const { t } = useTranslation(['catalogueImport', 'catalogue']);
   const { formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
 
   function describeEntry(): string {
     if ('cause' in entry) {
@@ -28,8 +29,8 @@ export const ReportRow = memo(function ReportRow({ entry }: { entry: ReportEntry
   const hasNewPrice = 'changedFields' in entry && entry.previousPriceCents !== entry.priceCents;
   const rowLabel = t('preview.row', { number: entry.rowNumber });
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.text}>
+    <View accessible style={[styles.row, isTextLarge && styles.wrappingRow]}>
+      <View style={isTextLarge ? styles.fullWidthText : styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {entry.name || t('preview.unnamed')}
         </Text>
@@ -38,7 +39,7 @@ export const ReportRow = memo(function ReportRow({ entry }: { entry: ReportEntry
         </Text>
       </View>
       {'priceCents' in entry && (
-        <View style={styles.prices}>
+        <View style={isTextLarge ? styles.priceRow : styles.prices}>
           <Text variant="price" color="gold">
             {formatMoney(entry.priceCents)}
           </Text>
@@ -64,4 +65,13 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: spacing.xxs },
   prices: { alignItems: 'flex-end' },
+  wrappingRow: { flexWrap: 'wrap', gap: spacing.xxs },
+  fullWidthText: { width: '100%' },
+  priceRow: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
 });

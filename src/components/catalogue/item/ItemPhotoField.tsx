@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '@/apis/catalogue';
-import { Card, Icon, ImageTile, PhotoSheet, Text } from '@/components/core';
+import {
+  Card,
+  Icon,
+  ImageTile,
+  PhotoSheet,
+  Text,
+  useIsScreenNarrow,
+  useIsTextLarge,
+} from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 import type { PhotoChange } from '@/hooks/useCatalogueEdits';
 import { useShop } from '@/hooks/useShops';
@@ -34,6 +42,8 @@ export function ItemPhotoField({
   const { data: shop } = useShop(useStaffShopId());
   const [name, categoryId] = useWatch({ control, name: ['name', 'categoryId'] });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isScreenNarrow = useIsScreenNarrow();
+  const isTextLarge = useIsTextLarge();
   const categoryName = categories.find(({ id }) => id === categoryId)?.name ?? '';
   const photoUrl = value === undefined ? savedPhotoUrl : null;
   const hasPhoto = Boolean(value ?? photoUrl);
@@ -58,7 +68,9 @@ export function ItemPhotoField({
             {t(hasPhoto ? 'form.photoHint' : 'form.illustrationHint')}
           </Text>
         </View>
-        <Icon name="photo-camera" size={sizes.iconLarge} color="action" />
+        {!isScreenNarrow && !isTextLarge && (
+          <Icon name="photo-camera" size={sizes.iconLarge} color="action" />
+        )}
       </Card>
       <PhotoSheet
         visible={isSheetVisible}
