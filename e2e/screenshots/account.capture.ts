@@ -135,7 +135,7 @@ test('account: states', async ({ openApp, capture, t }) => {
   await capture(page, 'profile-extremes');
 
   await page
-    .getByText(t('account:vehicle.limit', { limit: VEHICLES.length }))
+    .getByText(t('account:vehicle.limitInProfile', { limit: VEHICLES.length }))
     .scrollIntoViewIfNeeded();
   await capture(page, 'profile-vehicle-limit');
 

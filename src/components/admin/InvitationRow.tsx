@@ -28,7 +28,13 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
 
   return (
     <>
-      <Row label={email} description={status} onPress={() => setIsSheetVisible(true)} />
+      <Row
+        icon={isExpired ? 'timer-off' : 'schedule-send'}
+        tone={isExpired ? 'danger' : 'gold'}
+        label={email}
+        description={status}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

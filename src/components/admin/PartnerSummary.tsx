@@ -11,6 +11,7 @@ import {
   Row,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
   Text,
   useIsScreenNarrow,
   useIsTextLarge,
@@ -36,8 +37,13 @@ export function PartnerSummarySkeleton(): ReactElement {
           <Skeleton width="45%" />
         </View>
       </View>
-      <Skeleton height={2 * MAP_HEIGHT} radius={radii.card} />
-      <Skeleton height={sizes.tileLarge} radius={radii.card} />
+      <Card>
+        <Skeleton height={MAP_HEIGHT} radius={radii.tile} />
+        <SkeletonRows count={2} />
+      </Card>
+      <Card>
+        <SkeletonRows count={1} />
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -74,7 +74,7 @@ export function PartnersScreen(): ReactElement {
       />
     ) : (
       <EmptyState
-        illustration="convenience-store"
+        illustration="handshake"
         title={t('empty.title')}
         message={t('empty.message')}
         action={{ label: t('empty.action'), onPress: openNewShopForm }}

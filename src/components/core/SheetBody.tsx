@@ -43,5 +43,5 @@ export function SheetBody({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   body: { flexGrow: 0, flexShrink: 1, borderBottomWidth: sizes.border, borderColor: colors.raised },
   overflowing: { borderColor: colors.borderStrong },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

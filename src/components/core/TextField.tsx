@@ -57,7 +57,7 @@ export function TextField({
     isTextLarge &&
     !inputProps.multiline &&
     (placeholder ?? '').length > MAX_LARGE_PLACEHOLDER_LENGTH;
-  const shownHint = isPlaceholderTooLong ? (hint ?? placeholder) : hint;
+  const shownHint = isPlaceholderTooLong && !inputProps.value ? (hint ?? placeholder) : hint;
 
   return (
     <View style={[styles.field, style]}>

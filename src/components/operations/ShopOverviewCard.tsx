@@ -102,7 +102,6 @@ export const ShopOverviewCard = memo(function ShopOverviewCard({
       <BoardPresence seenAt={shop.boardSeenAt} />
       {stuckOrderNumber && (
         <Button
-          icon="receipt-long"
           label={t('overview.reviewOrder', { number: stuckOrderNumber })}
           variant="secondary"
           size="small"

@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonGroup,
   Text,
+  useIsScreenNarrow,
   useIsTextLarge,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
@@ -26,6 +27,7 @@ export function IdentityCard(): ReactElement {
   const { data: user, error, dataUpdatedAt, refetch } = useMe();
   const isOffline = useIsOffline(error);
   const isTextLarge = useIsTextLarge();
+  const initialSize = useIsScreenNarrow() ? sizes.touchTarget : sizes.tile;
 
   if (!user && error) {
     return (
@@ -42,7 +44,7 @@ export function IdentityCard(): ReactElement {
     return (
       <SkeletonGroup>
         <Card style={styles.card}>
-          <Skeleton width={sizes.tile} height={sizes.tile} radius={radii.pill} />
+          <Skeleton width={initialSize} height={initialSize} radius={radii.pill} />
           <View style={styles.skeletonLines}>
             <Skeleton width="60%" />
             <Skeleton width="80%" height={spacing.md} />
@@ -57,7 +59,7 @@ export function IdentityCard(): ReactElement {
     <>
       {isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={() => refetch()} />}
       <Card style={styles.card}>
-        {!isTextLarge && <RingedInitial name={user.firstName} size={sizes.tile} />}
+        {!isTextLarge && <RingedInitial name={user.firstName} size={initialSize} />}
         <View style={styles.text}>
           <Text variant="heading" numberOfLines={3}>
             {user.firstName} {user.lastName}

@@ -18,7 +18,7 @@ export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }): ReactElement
   return (
     <RowGroup
       title={t('groups.vehicles')}
-      caption={isFull ? t('vehicle.limit', { limit: MAX_VEHICLE_COUNT }) : undefined}
+      caption={isFull ? t('vehicle.limitInProfile', { limit: MAX_VEHICLE_COUNT }) : undefined}
     >
       {vehicles.map((vehicle) => (
         <Row

@@ -40,6 +40,7 @@ export const account = {
     model: 'Model (optional)',
     modelPlaceholder: 'e.g. Clio',
     limit: 'You can keep {{limit}} vehicles. Delete one in Profile to add another.',
+    limitInProfile: 'You can keep {{limit}} vehicles. Delete one to add another.',
     save: 'Save vehicle',
     saved: 'Vehicle saved',
     delete: 'Delete vehicle',

@@ -31,7 +31,7 @@ export const common = {
   },
   notFound: {
     title: 'This page doesn’t exist',
-    message: 'The link may be incomplete or out of date.',
+    message: 'The link may be old or incomplete.',
     action: 'Back to home',
   },
   crash: {

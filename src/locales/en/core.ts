@@ -5,7 +5,7 @@ export const core = {
   retry: 'Retry',
   loading: 'Loading',
   loadFailed: 'This did not load',
-  checkConnection: 'Check your Wi-Fi or mobile data, then try again.',
+  checkConnection: 'Check your Wi-Fi or mobile data.',
   offline: 'Offline',
   lastUpdatedAt: 'Last updated at {{time}}',
   lastUpdatedOn: 'Last updated on {{date}}',

@@ -12,6 +12,7 @@ export const operations = {
     emptyMessage: 'Add a partner shop, and its orders and waiting times will appear here.',
     openPartners: 'See partners',
     noMatch: 'No shop matches',
+    noMatchMessage: 'Try another name or street.',
     showAll: 'Show all shops',
   },
   periods: { day: '24 hours', week: '7 days', month: '30 days' },

@@ -42,6 +42,7 @@ export const account: typeof english = {
     model: 'Modèle (facultatif)',
     modelPlaceholder: 'Ex. Clio',
     limit: '{{limit}} véhicules au maximum. Supprimez-en un dans Profil pour en ajouter un autre.',
+    limitInProfile: '{{limit}} véhicules au maximum. Supprimez-en un pour en ajouter un autre.',
     save: 'Enregistrer le véhicule',
     saved: 'Véhicule enregistré',
     delete: 'Supprimer le véhicule',

@@ -5,7 +5,7 @@ export const address: typeof english = {
   placeholder: 'Ex. 8 rue Royale, Lille',
   hint: 'Numéro, rue, code postal et ville.',
   noMatchYet: 'Aucun résultat pour l’instant. Ajoutez le code postal et la ville.',
-  searchFailed: 'La recherche d’adresse a échoué',
+  searchFailed: 'Recherche impossible',
   mapLabel: 'Carte de l’emplacement du commerce',
   mapUnavailable:
     'La carte est indisponible sur cet appareil\u00A0: le repère ne peut pas être déplacé.',

@@ -57,7 +57,7 @@ export const admin: typeof english = {
     sentOn: 'En attente depuis le {{date}}',
     resend: 'Renvoyer l’invitation',
     revoke: 'Annuler l’invitation',
-    help: 'Dans les deux cas, le code déjà envoyé ne fonctionnera plus.',
+    help: 'Si vous la renvoyez ou l’annulez, le code déjà envoyé ne fonctionnera plus.',
     revoked: 'Invitation annulée',
   },
   suspension: {

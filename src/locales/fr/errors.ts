@@ -62,7 +62,7 @@ export const errors: typeof english = {
       'Saisissez un numéro valide. Pour l’étranger, commencez par l’indicatif, par exemple +32.',
     invalid_plate: 'Utilisez seulement des lettres, des chiffres, des espaces et des tirets.',
     less_than_equal: 'Cette valeur est trop élevée.',
-    missing: 'Ce champ est obligatoire.',
+    missing: 'Champ obligatoire.',
     pickup_in_past: 'Cette heure de retrait est passée. Choisissez-en une autre.',
     pickup_not_today: 'Choisissez une heure de retrait aujourd’hui.',
     pickup_outside_hours: 'Le commerce est fermé à cette heure. Choisissez-en une autre.',

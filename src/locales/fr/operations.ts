@@ -15,6 +15,7 @@ export const operations: typeof english = {
       'Ajoutez un commerce partenaire pour suivre ses commandes et ses temps d’attente.',
     openPartners: 'Voir les partenaires',
     noMatch: 'Aucun commerce trouvé',
+    noMatchMessage: 'Essayez un autre nom ou une autre rue.',
     showAll: 'Tout afficher',
   },
   periods: { day: '24 heures', week: '7 jours', month: '30 jours' },
