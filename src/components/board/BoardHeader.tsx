@@ -13,36 +13,28 @@ import { ShopStateControl } from './ShopStateControl';
 export function BoardHeader(): ReactElement {
   const { t } = useTranslation('board');
   const { data: shop } = useShop(useStaffShopId());
-  const title = (
-    <Text role="heading" variant="title">
-      {t('title')}
-    </Text>
-  );
+  // With large text, the shop's name would take one more line from the orders.
+  const isTextLarge = useIsTextLarge();
 
-  // The shop's name would take one more line from the orders.
-  if (useIsTextLarge()) {
-    return (
-      <View style={[styles.header, styles.titleRow, styles.wrappedRow]}>
-        {title}
-        <LiveIndicator />
-        {shop && <ShopStateControl shop={shop} />}
-      </View>
-    );
-  }
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        {title}
+        <Text role="heading" variant="title">
+          {t('title')}
+        </Text>
+        {isTextLarge && <LiveIndicator />}
         {shop && <ShopStateControl shop={shop} />}
       </View>
-      <View style={styles.subtitleRow}>
-        {shop && (
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.shopName}>
-            {shop.name}
-          </Text>
-        )}
-        <LiveIndicator />
-      </View>
+      {!isTextLarge && (
+        <View style={styles.subtitleRow}>
+          {shop && (
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.shopName}>
+              {shop.name}
+            </Text>
+          )}
+          <LiveIndicator />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,9 +46,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
-  wrappedRow: { rowGap: spacing.sm },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shopName: { flexShrink: 1 },
 });
