@@ -219,6 +219,7 @@ test('board notices', async ({ openApp, capture, t }) => {
   await capture(page, 'board-loading');
 
   const restoreBoard = await failRequests(page, BOARD_PATH);
+  await page.reload();
   await waitForText(page, t('core:loadFailed'));
   await capture(page, 'board-error');
 

@@ -147,6 +147,7 @@ test('new catalogue', async ({ openApp, capture, t }) => {
   await capture(page, 'catalogue-loading');
 
   const restoreCatalogue = await failRequests(page, CATALOGUE_PATH);
+  await page.reload();
   await waitForText(page, t('core:loadFailed'));
   await capture(page, 'catalogue-error');
 

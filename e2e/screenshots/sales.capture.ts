@@ -83,9 +83,10 @@ test('first sales', async ({ openApp, capture, t }) => {
   await capture(page, 'order-history-loading');
 
   const restoreSales = await failRequests(page, SALES_PATH);
+  await page.reload();
   await waitForText(page, t('core:loadFailed'));
   await capture(page, 'order-history-error');
-  await clickButton(page, t('core:back'));
+  await page.goto('/sales');
   await waitForText(page, t('core:loadFailed'));
   await capture(page, 'sales-error');
 

@@ -67,6 +67,7 @@ test('first settings', async ({ openApp, capture, t }) => {
   await capture(page, 'settings-loading');
 
   const restoreShop = await failRequests(page, SHOP_PATH);
+  await page.reload();
   await waitForText(page, t('core:loadFailed'));
   await capture(page, 'settings-error');
 
