@@ -11,8 +11,8 @@ def build_invitation_email(
             subject=f"Rejoignez {shop_name} sur Auvolant",
             paragraphs=[
                 f"Voici votre invitation à gérer les commandes de {shop_name} sur Auvolant.",
-                "Ouvrez l’application Auvolant, touchez « J’ai une invitation », puis saisissez "
-                "cette adresse e-mail et ce code :",
+                "Ouvrez l’application Auvolant, touchez «\u00a0J’ai une invitation\u00a0», "
+                "puis saisissez cette adresse e-mail et ce code\u00a0:",
             ],
             code=code,
             footnote=f"Ce code est valable {lifetime_days} jours et ne sert qu’une fois. "

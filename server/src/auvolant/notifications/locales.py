@@ -94,7 +94,7 @@ _FRENCH = Locale(
             "{shop} vous attend. Garez-vous et signalez votre arrivée. Commande {number}.",
         ),
         NotificationKind.ARRIVED: (
-            "{customer} est devant",
+            "{customer} attend devant la boutique",
             "{vehicle_details} · Commande {number}",
         ),
         NotificationKind.CANCELLED: (
