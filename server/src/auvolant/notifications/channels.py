@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, DateTime, bindparam
 from sqlalchemy.orm import InstrumentedAttribute
 
 from auvolant.context import Adapters
@@ -22,7 +22,11 @@ class OutgoingNotification(NamedTuple):
     email: str
 
 
-@dataclass(frozen=True)
+CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True))
+
+
+# eq=False makes a channel hashable by identity, as the key of its cached statements.
+@dataclass(frozen=True, eq=False)
 class Channel:
     name: str
     due_at: InstrumentedAttribute[datetime | None]
@@ -32,8 +36,8 @@ class Channel:
     batch_size: int
     timeout: timedelta
     send: Callable[[Adapters, OutgoingNotification], Awaitable[None]]
-    # The columns to set once a row is sent, given the current time.
-    build_sent_values: Callable[[datetime], dict[str, Any]]
+    # The columns to set once a row is sent.
+    sent_values: dict[str, Any]
 
 
 async def _send_push(adapters: Adapters, outgoing: OutgoingNotification) -> None:
@@ -55,11 +59,7 @@ PUSH_CHANNEL = Channel(
     batch_size=100,
     timeout=timedelta(seconds=5),
     send=_send_push,
-    build_sent_values=lambda current_time: {
-        "push_due_at": None,
-        "delivered": True,
-        "sent_at": current_time,
-    },
+    sent_values={"push_due_at": None, "delivered": True, "sent_at": CURRENT_TIME},
 )
 
 EMAIL_CHANNEL = Channel(
@@ -73,5 +73,5 @@ EMAIL_CHANNEL = Channel(
     batch_size=4,
     timeout=timedelta(seconds=30),
     send=_send_email,
-    build_sent_values=lambda _current_time: {"email_due_at": None},
+    sent_values={"email_due_at": None},
 )

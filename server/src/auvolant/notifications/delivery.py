@@ -10,7 +10,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import delete
 from sqlalchemy.exc import SQLAlchemyError
 
 from auvolant.context import ServerContext
@@ -21,56 +21,32 @@ from auvolant.notifications.channels import (
     OutgoingNotification,
 )
 from auvolant.notifications.models import Notification
-from auvolant.users.models import User
+from auvolant.notifications.statements import (
+    build_claim_statement,
+    build_drop_statement,
+    build_sent_statement,
+)
 
-MAX_ATTEMPT_COUNT = 30
 RETENTION_PERIOD = timedelta(days=30)
 # Order changes that arrive within this window are sent as one batch.
 BATCH_WINDOW_SECONDS = 0.1
 
 logger = structlog.get_logger()
 
-_UPDATE_NOTIFICATIONS = update(Notification).execution_options(synchronize_session=False)
-
 
 async def _drop_obsolete_notifications(context: ServerContext, channel: Channel) -> None:
-    obsolete_ids = (
-        select(Notification.id)
-        .where(
-            channel.due_at <= context.get_current_time(),
-            channel.is_obsolete | (channel.attempt_count >= MAX_ATTEMPT_COUNT),
-        )
-        .with_for_update(skip_locked=True)
-    )
     async with context.database.read_engine.connect() as connection:
         await connection.execute(
-            _UPDATE_NOTIFICATIONS.where(Notification.id.in_(obsolete_ids)).values(
-                {channel.due_at: None}
-            )
+            build_drop_statement(channel), {"current_time": context.get_current_time()}
         )
 
 
 async def _claim_due_notifications(
     context: ServerContext, channel: Channel
 ) -> list[OutgoingNotification]:
-    current_time = context.get_current_time()
-    due_rows = (
-        select(Notification.id)
-        .where(channel.due_at <= current_time, ~channel.is_obsolete)
-        .order_by(channel.due_at)
-        .limit(channel.batch_size)
-        .with_for_update(skip_locked=True)
-        .cte()
-    )
-    # The delay grows with each attempt, and always outlasts the send's timeout.
-    retry_time = (channel.attempt_count + 2) * literal(channel.timeout) + current_time
     async with context.database.create_read_session() as session:
         rows = await session.execute(
-            _UPDATE_NOTIFICATIONS.where(
-                Notification.id == due_rows.c.id, Notification.user_id == User.id
-            )
-            .values({channel.due_at: retry_time, channel.attempt_count: channel.attempt_count + 1})
-            .returning(Notification, User.language, User.email)
+            build_claim_statement(channel), {"current_time": context.get_current_time()}
         )
         batch = [OutgoingNotification._make(row) for row in rows]
     return sorted(batch, key=lambda outgoing: outgoing.notification.created_at)
@@ -103,9 +79,8 @@ async def _send_due_notifications(context: ServerContext, channel: Channel) -> N
         sent_ids = [notification_id for notification_id in results if notification_id]
         async with context.database.read_engine.connect() as connection:
             await connection.execute(
-                _UPDATE_NOTIFICATIONS.where(Notification.id.in_(sent_ids)).values(
-                    channel.build_sent_values(context.get_current_time())
-                )
+                build_sent_statement(channel),
+                {"sent_ids": sent_ids, "current_time": context.get_current_time()},
             )
         if len(batch) < channel.batch_size:
             return
