@@ -18,7 +18,7 @@ import { createSearchMatcher } from '@/lib/search';
 
 import { ShopOverviewCard } from './ShopOverviewCard';
 
-export const SHOP_CARD_HEIGHT = 204;
+const SHOP_CARD_HEIGHT = 204;
 
 interface ShopRow {
   shop: ShopOverview;
@@ -55,7 +55,7 @@ function OverviewTotals({ overview }: { overview: Overview }): ReactElement {
         icon="receipt-long"
         label={t('figures.orders', { count: overview.orderCount })}
         value={formatNumber(overview.orderCount)}
-        style={tileStyle}
+        style={[tileStyle, isTextLarge && styles.fullWidthTile]}
       />
       <StatTile
         icon="timer-off"
@@ -112,6 +112,7 @@ export function OverviewList({
         <EmptyState
           illustration="magnifying-glass-tilted-left"
           title={t('overview.noMatch')}
+          message={t('overview.noMatchMessage')}
           action={{ label: t('overview.showAll'), onPress: () => onSearch('') }}
         />
       }
@@ -122,6 +123,14 @@ export function OverviewList({
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  narrowTile: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  // Sized by its content, so that a long figure takes room from the short ones.
+  narrowTile: {
+    flex: 0,
+    flexGrow: 1,
+    flexBasis: 'auto',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   wideTile: { minWidth: '45%' },
+  fullWidthTile: { minWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  Card,
   EmptyState,
   ErrorState,
   Header,
@@ -12,13 +13,14 @@ import {
   SegmentedControl,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
 } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOverview } from '@/hooks/useOperations';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-import { OverviewList, SHOP_CARD_HEIGHT } from './OverviewList';
+import { OverviewList } from './OverviewList';
 
 const TILE_HEIGHT = 96;
 const PERIOD_DAYS = { day: 1, week: 7, month: 30 };
@@ -37,7 +39,11 @@ function OverviewSkeleton(): ReactElement {
       </View>
       <Skeleton height={sizes.input} radius={radii.input} />
       <Skeleton width="30%" />
-      <Skeleton height={SHOP_CARD_HEIGHT} radius={radii.card} />
+      <Card>
+        <SkeletonRows count={1} />
+        <Skeleton height={sizes.tile} radius={radii.tile} />
+        <Skeleton width="40%" />
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -46,7 +46,7 @@ export const auth = {
   },
   reset: {
     title: 'Check your email',
-    subtitle: 'If this address has an account, a code is on its way to it:\n{{email}}',
+    subtitle: 'If you have an account, we sent a code to\n{{email}}',
     code: 'Code',
     codeHint: '8 digits, valid for 30 minutes. Check your spam folder too.',
     action: 'Reset password',

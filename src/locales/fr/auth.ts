@@ -50,7 +50,7 @@ export const auth: typeof english = {
   },
   reset: {
     title: 'Vérifiez vos e-mails',
-    subtitle: 'Si un compte existe à cette adresse, vous y recevrez un code\u00A0:\n{{email}}',
+    subtitle: 'Si vous avez un compte, un code vient d’être envoyé à l’adresse\n{{email}}',
     code: 'Code',
     codeHint:
       'Ce code à 8 chiffres est valable 30 minutes. Rien reçu\u00A0? Regardez dans vos indésirables.',
