@@ -54,7 +54,10 @@ function enlargeCatalogue(catalogue: Catalogue): Catalogue {
     ...category.items[index % category.items.length]!,
     id: `copy-${index}`,
   }));
-  const items = [{ ...item, name: LONG_ITEM_NAME, priceCents: 99_999 }, ...copies];
+  const items = [
+    { ...item, name: LONG_ITEM_NAME, priceCents: 99_999, ageRestricted: true },
+    ...copies,
+  ];
   return { ...catalogue, categories: [{ ...category, items }] };
 }
 
@@ -301,6 +304,10 @@ test('shop with photos', async ({ openApp, capture, t }) => {
   await waitForText(page, 'Pain de campagne');
   await capture(page, 'shop-detail-photos');
 
+  await pressButton(page, 'Ficelle au sésame,');
+  await capture(page, 'item-sheet-sold-out');
+
+  await pressButton(page, t('core:close'));
   await pressButton(page, 'Pain de campagne,');
   await capture(page, 'item-sheet-photo');
 

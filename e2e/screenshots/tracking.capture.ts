@@ -18,8 +18,12 @@ function openOrder(page: Page, order: Order): Promise<void> {
   return page.getByText(order.number).filter({ visible: true }).click();
 }
 
-function scrollToMiddle(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+/** The browser keeps the top of the viewport in place when a capture resizes the page. */
+function scrollToElement(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => {
+    element.style.scrollMarginTop = '16px';
+    element.scrollIntoView();
+  });
 }
 
 function advanceClock(seconds: number): Promise<unknown> {
@@ -30,7 +34,11 @@ function lengthenNames(order: Order): Order {
   return {
     ...order,
     shop: { ...order.shop, name: LONG_SHOP_NAME },
-    lines: order.lines.map((line) => ({ ...line, nameSnapshot: LONG_ITEM_NAME })),
+    lines: order.lines.map((line) => ({
+      ...line,
+      nameSnapshot: LONG_ITEM_NAME,
+      ageRestricted: true,
+    })),
   };
 }
 
@@ -95,7 +103,7 @@ test('tracking to the handover', async ({ openApp, capture, t }) => {
   await waitForText(page, t('tracking:hero.handed_over.title'));
   await capture(page, 'tracking-handed-over');
 
-  await scrollToMiddle(findControl(page, 'button', t('tracking:summary.share')));
+  await scrollBy(page, 340);
   await capture(page, 'tracking-receipt');
 });
 
@@ -188,16 +196,20 @@ test('orders before they load', async ({ openApp, capture, t }) => {
 
   const pickupPhotoUrl = await servePhoto(page, 'shopFront');
   await editResponses<Order>(page, ORDER_PATH, (response) =>
-    lengthenNames({ ...response, shop: { ...response.shop, pickupPhotoUrl } }),
+    lengthenNames({
+      ...response,
+      pickupAt: response.expectedReadyAt,
+      shop: { ...response.shop, pickupPhotoUrl },
+    }),
   );
   // Permissions that are not granted here are denied.
   await page.context().clearPermissions();
   await page.context().grantPermissions(['geolocation']);
   await page.goto(`/order/${order.id}`);
-  await scrollToMiddle(page.getByText(t('common:notifications.deniedTitle')));
+  await scrollToElement(findControl(page, 'button', t('common:notifications.deniedTitle')));
   await capture(page, 'tracking-notifications-denied');
 
-  await scrollToMiddle(page.getByRole('img', { name: t('tracking:stoppingPoint.photo') }).first());
+  await scrollToElement(page.getByText(t('tracking:stoppingPoint.title'), { exact: true }));
   await capture(page, 'tracking-stopping-point-photo');
 
   await scrollBy(page, -2000);

@@ -64,9 +64,9 @@ test('fills the parking note from a suggestion', async () => {
   await renderTracking(buildOrder({ status: 'ready' }));
 
   await pressButton("I'm outside");
-  await userEvent.press(await screen.findByRole('radio', { name: 'Across the street' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Opposite' }));
 
-  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Across the street');
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Opposite');
 });
 
 test('uses the profile’s vehicle when the order has none', async () => {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInRight, LayoutAnimationConfig } from 'react-native-reanimated';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import {
   Badge,
@@ -47,8 +47,9 @@ export const ShopItemRow = memo(function ShopItemRow({
   function renderControl(): ReactElement {
     if (!item.available) return <Badge label={t('item.soldOut')} />;
     if (cartLine) {
+      // It fades in without moving, so that a quick second tap still lands on its "+".
       return (
-        <Animated.View entering={FadeInRight.duration(durations.fast)}>
+        <Animated.View entering={FadeIn.duration(durations.fast)}>
           <Stepper
             name={item.name}
             value={cartLine.qty}

@@ -33,27 +33,27 @@ export function CartBanner(): ReactElement | null {
 }
 
 function OrderAgainCard({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation('cart');
+  const { t } = useTranslation(['cart', 'orders']);
   const { requestOrderAgain, isPending, sheetProps } = useOrderAgainPrompt(order);
   const contents = order.lines
     .map((line) => `${line.qty}\u00A0×\u00A0${line.nameSnapshot}`)
     .join(', ');
-  const summary = `${order.shop.name} · ${contents}`;
+  const itemCount = order.lines.reduce((sum, line) => sum + line.qty, 0);
 
   return (
     <>
       <Card
         tone="action"
         aria-label={t('orderAgain')}
-        accessibilityHint={summary}
+        accessibilityHint={`${order.shop.name}, ${contents}`}
         aria-busy={isPending}
         onPress={requestOrderAgain}
         style={styles.card}
       >
         <View style={styles.text}>
           <Text variant="bodyStrong">{t('orderAgain')}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {summary}
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {order.shop.name} · {t('orders:itemCount', { count: itemCount })}
           </Text>
         </View>
         <View aria-hidden style={styles.disc}>

@@ -72,7 +72,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
     >
       {buildTimelineSteps(order).map((step, index) => {
         const label =
-          step.phase === 'accepted' ? t('timeline.accepted') : t(`orders:phases.${step.phase}`);
+          step.phase === 'accepted' || step.phase === 'collected_inside'
+            ? t(`timeline.${step.phase}`)
+            : t(`orders:phases.${step.phase}`);
         const time = step.reachedAt && formatTime(step.reachedAt, order.shop.timeZone);
         return (
           <View

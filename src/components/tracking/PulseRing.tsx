@@ -10,7 +10,7 @@ import Animated, {
 
 import { durations, radii, sizes, type Tone, tones } from '@/constants';
 
-const MAX_SCALE = 1.4;
+const MAX_SCALE = 1.25;
 /** An endless pulse would drain the battery on the waiting screen, which stays on. */
 const PULSE_COUNT = 2;
 

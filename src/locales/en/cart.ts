@@ -49,7 +49,7 @@ export const cart = {
   payment: {
     title: 'Payment',
     cardInApp: 'Pay now by card',
-    cardInAppDetail: 'Charged once accepted',
+    cardInAppDetail: 'Charged if accepted',
     cardMinimum: 'From {{amount}}',
     payAtCar: 'Pay at the car',
     payAtCarDetail: 'Cash or card',

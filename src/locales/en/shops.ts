@@ -1,6 +1,6 @@
 export const shops = {
   title: 'Shops',
-  subtitle: 'Brought to your car',
+  subtitle: 'Order ahead, stay in your car',
   nearestFirst: 'Nearest first',
   sortedByName: 'Sorted by name',
   list: 'List',
@@ -77,12 +77,12 @@ export const shops = {
   },
   noShops: {
     title: 'No partner shops yet',
-    message: 'Shops will appear here as soon as they join.',
+    message: 'Shops will appear here as soon as they\u00A0join.',
     action: 'Refresh',
   },
   noFavourites: {
     title: 'No favourites yet',
-    message: 'Tap the heart on a shop’s page to find it here.',
+    message: 'Tap the heart on a shop’s page to find\u00A0it\u00A0here.',
   },
   noMatch: { title: 'No shop matches', message: 'Try another name or fewer filters.' },
   noItems: {
@@ -97,6 +97,6 @@ export const shops = {
   },
   notFound: {
     title: 'This shop is no longer available',
-    message: 'It is not taking orders on Auvolant at the moment.',
+    message: 'It is not taking orders on Auvolant at\u00A0the\u00A0moment.',
   },
 };

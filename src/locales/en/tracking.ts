@@ -26,7 +26,7 @@ export const tracking = {
     },
     ready: { title: 'Ready for pickup', message: 'Drive to the shop and stay in your seat.' },
     arrived: {
-      title: 'The shop knows you’re here',
+      title: 'The shop knows you’re\u00A0here',
       message: 'Their answer will appear here.',
     },
     handed_over: { title: 'Enjoy!', message: 'You have your order. Drive\u00A0safely.' },
@@ -34,7 +34,7 @@ export const tracking = {
     cancelled: { title: 'Order cancelled', message: 'You cancelled it, and you owe nothing.' },
     expired: {
       title: 'Order expired',
-      message: 'The shop did not answer in time. You owe nothing.',
+      message: 'The shop did not answer in time. You\u00A0owe\u00A0nothing.',
     },
     cannot_fulfil: {
       title: 'Order not fulfilled',
@@ -60,7 +60,12 @@ export const tracking = {
     },
     delivery: { remaining: 'About {{minutes}} min to go', overdue: 'Any moment now' },
   },
-  timeline: { label: 'Progress of the order', accepted: 'Accepted', upcoming: 'not yet' },
+  timeline: {
+    label: 'Progress of the order',
+    accepted: 'Accepted',
+    collected_inside: 'In the shop',
+    upcoming: 'not yet',
+  },
   missingItems: {
     title_one: '{{count}} item is missing',
     title_other: '{{count}} items are missing',
@@ -114,7 +119,7 @@ export const tracking = {
   arrival: {
     open: "I'm outside",
     enabledHint: 'Tap once you have parked',
-    disabledHint: 'Available once it’s ready',
+    disabledHint: 'Available once the order is ready',
     title: 'Help staff find you',
     subtitle: 'They will bring your order to this vehicle.',
     vehicleNeeded: 'They need your plate and colour.',
@@ -127,7 +132,7 @@ export const tracking = {
     placeholder: 'e.g. Spot 4',
     suggestions: {
       inFront: 'In front',
-      acrossStreet: 'Across the street',
+      acrossStreet: 'Opposite',
       hazardLights: 'Hazards on',
     },
     none: 'No parking note',
@@ -147,7 +152,7 @@ export const tracking = {
     comingIn_one: 'With you in {{count}}\u00A0minute',
     comingIn_other: 'With you in {{count}}\u00A0minutes',
     stayInCar: 'Show them this number.',
-    screenStaysOn: 'Your screen stays on',
+    screenStaysOn: 'Your screen stays on while you\u00A0wait',
     overdue: 'This is taking longer than it should.',
     remindedStaff: 'No answer yet. We have alerted the shop again.',
   },

@@ -14,7 +14,7 @@ export const cart: typeof english = {
   notPlaced: 'Commande non envoyée',
   empty: {
     title: 'Votre panier est vide',
-    message: 'Faites vos courses ici et récupérez-les en\u00A0passant.',
+    message: 'Commandez ici, puis passez prendre vos\u00A0courses.',
     action: 'Trouver un commerce',
   },
   full: {

@@ -92,7 +92,7 @@ export const shops: typeof english = {
   },
   noItems: {
     title: 'Pas encore de produits',
-    message: 'Ce commerce remplit encore ses rayons.',
+    message: 'Ce commerce remplit encore ses\u00A0rayons.',
     action: 'Voir les commerces',
   },
   noItemMatch: {

@@ -39,7 +39,7 @@ export const tracking: typeof english = {
     },
     handed_over: {
       title: 'Bonne route\u00A0!',
-      message: 'Votre commande vous a été remise.',
+      message: 'Votre commande vous a\u00A0été\u00A0remise.',
     },
     refused: {
       title: 'Commande refusée',
@@ -77,7 +77,12 @@ export const tracking: typeof english = {
       overdue: 'D’un instant à l’autre',
     },
   },
-  timeline: { label: 'Avancement de la commande', accepted: 'Acceptée', upcoming: 'à venir' },
+  timeline: {
+    label: 'Avancement de la commande',
+    accepted: 'Acceptée',
+    collected_inside: 'En boutique',
+    upcoming: 'à venir',
+  },
   missingItems: {
     title_one: '{{count}} article manquant',
     title_other: '{{count}} articles manquants',
@@ -134,7 +139,7 @@ export const tracking: typeof english = {
     enabledHint: 'Appuyez dès que vous êtes à l’arrêt',
     disabledHint: 'Disponible dès que la commande est prête',
     title: 'Aidez-nous à vous repérer',
-    subtitle: 'Le commerçant cherchera ce véhicule.',
+    subtitle: 'Vérifiez votre véhicule.',
     vehicleNeeded: 'Décrivez votre véhicule.',
     changeVehicle: 'Changer',
     changeVehicleLabel: 'Changer le véhicule {{plate}}',
