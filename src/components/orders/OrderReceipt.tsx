@@ -50,7 +50,7 @@ export function OrderReceipt({ order, children }: OrderReceiptProps): ReactEleme
       <Divider />
       <View accessible style={styles.totalRow}>
         <Text variant="bodyStrong">{t('total')}</Text>
-        <PaymentStateBadge order={order} />
+        {!isTextLarge && <PaymentStateBadge order={order} />}
         <View style={styles.amounts}>
           <Text variant="heading" color="gold" tabular>
             {formatMoney(order.totalCents)}
@@ -62,6 +62,7 @@ export function OrderReceipt({ order, children }: OrderReceiptProps): ReactEleme
           )}
         </View>
       </View>
+      {isTextLarge && <PaymentStateBadge order={order} />}
       {children}
     </Card>
   );

@@ -103,12 +103,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     rowGap: spacing.md,
   },
   pastActions: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   // The button keeps its width beside the badge, and fills a line of its own when it wraps.
   pastStatus: { flexGrow: 100, alignItems: 'flex-start' },
-  orderAgain: { flexGrow: 1, paddingHorizontal: spacing.md },
+  orderAgain: { flexGrow: 1 },
   trackLink: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 export const orders = {
   orderNumber: 'Order {{number}}',
-  itemCount_one: '{{count}} item',
-  itemCount_other: '{{count}} items',
+  itemCount_one: '{{count}}\u00A0item',
+  itemCount_other: '{{count}}\u00A0items',
   total: 'Total',
   orderedTotal: 'instead of {{amount}}',
   quotation: '“{{text}}”',

@@ -1,6 +1,6 @@
 export const shops = {
   title: 'Shops',
-  subtitle: 'Order ahead, stay in your car',
+  subtitle: 'Order, park, pick up',
   nearestFirst: 'Nearest first',
   sortedByName: 'Sorted by name',
   list: 'List',

@@ -29,7 +29,7 @@ export const tracking = {
       title: 'The shop knows you’re\u00A0here',
       message: 'Their answer will appear here.',
     },
-    handed_over: { title: 'Enjoy!', message: 'You have your order. Drive\u00A0safely.' },
+    handed_over: { title: 'Enjoy!', message: 'Your order was handed over. Drive\u00A0safely.' },
     refused: { title: 'Order refused', message: 'The shop’s reason: “{{reason}}”' },
     cancelled: { title: 'Order cancelled', message: 'You cancelled it, and you owe nothing.' },
     expired: {
@@ -119,7 +119,7 @@ export const tracking = {
   arrival: {
     open: "I'm outside",
     enabledHint: 'Tap once you have parked',
-    disabledHint: 'Available once the order is ready',
+    disabledHint: 'Available once the order is\u00A0ready',
     title: 'Help staff find you',
     subtitle: 'They will bring your order to this vehicle.',
     vehicleNeeded: 'They need your plate and colour.',

@@ -2,8 +2,8 @@ import type { orders as english } from '../en/orders';
 
 export const orders: typeof english = {
   orderNumber: 'Commande {{number}}',
-  itemCount_one: '{{count}} article',
-  itemCount_other: '{{count}} articles',
+  itemCount_one: '{{count}}\u00A0article',
+  itemCount_other: '{{count}}\u00A0articles',
   total: 'Total',
   orderedTotal: 'au lieu de {{amount}}',
   quotation: '«\u00A0{{text}}\u00A0»',

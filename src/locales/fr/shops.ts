@@ -2,7 +2,7 @@ import type { shops as english } from '../en/shops';
 
 export const shops: typeof english = {
   title: 'Commerces',
-  subtitle: 'Vos courses, sans quitter le volant',
+  subtitle: 'Sans quitter le volant',
   nearestFirst: 'Les plus proches',
   sortedByName: 'Triés par nom',
   list: 'Liste',

@@ -34,7 +34,7 @@ export const tracking: typeof english = {
       message: 'Garez-vous devant le commerce et restez au volant.',
     },
     arrived: {
-      title: 'Le commerçant est prévenu',
+      title: 'Le commerçant est\u00A0prévenu',
       message: 'Sa réponse s’affichera\u00A0ici.',
     },
     handed_over: {
@@ -139,7 +139,7 @@ export const tracking: typeof english = {
     enabledHint: 'Appuyez dès que vous êtes à l’arrêt',
     disabledHint: 'Disponible dès que la commande est prête',
     title: 'Aidez-nous à vous repérer',
-    subtitle: 'Vérifiez votre véhicule.',
+    subtitle: 'C’est bien votre véhicule\u00A0?',
     vehicleNeeded: 'Décrivez votre véhicule.',
     changeVehicle: 'Changer',
     changeVehicleLabel: 'Changer le véhicule {{plate}}',
@@ -169,7 +169,7 @@ export const tracking: typeof english = {
     comingNow: 'On arrive tout de suite',
     comingIn_one: 'On arrive dans {{count}}\u00A0minute',
     comingIn_other: 'On arrive dans {{count}}\u00A0minutes',
-    stayInCar: 'Restez au volant et montrez ce numéro.',
+    stayInCar: 'Restez au volant et montrez ce\u00A0numéro.',
     screenStaysOn: 'Votre écran reste allumé pendant l’attente',
     overdue: 'L’attente est plus longue que prévu.',
     remindedStaff: 'Toujours pas de réponse. Nous avons relancé le\u00A0commerçant.',
