@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order, TerminationReason } from '@/apis/orders';
-import { Button, Checkbox, OptionCard, Sheet, Text } from '@/components/core';
+import { Button, Checkbox, OptionCard, Sheet, Text, useIsTextLarge } from '@/components/core';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOrderAction } from '@/hooks/useOrderActions';
@@ -22,6 +22,7 @@ export function canTerminateOrder(order: Order): boolean {
 export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('orders');
   const amount = useFormatters().formatMoney(order.totalCents);
+  const isTextLarge = useIsTextLarge();
   const termination = useOrderAction(order.id, 'terminate');
   const [reason, setReason] = useState<TerminationReason | null>(null);
   const [isRefundChosen, setIsRefundChosen] = useState(false);
@@ -50,6 +51,12 @@ export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): 
     });
   }
 
+  // With large text the warning scrolls, or the footer would leave no room for the reasons.
+  const warning = (
+    <Text variant="small" color="muted" align="center">
+      {t('termination.warning')}
+    </Text>
+  );
   const footer = (
     <>
       {isRefundOptional && (
@@ -73,6 +80,7 @@ export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): 
         loading={termination.isPending}
         onPress={terminateOrder}
       />
+      {!isTextLarge && warning}
     </>
   );
 
@@ -96,9 +104,7 @@ export function TerminationSheet({ order, visible, onClose }: OrderSheetProps): 
           />
         ))}
       </View>
-      <Text variant="small" color="muted" align="center">
-        {t('termination.warning')}
-      </Text>
+      {isTextLarge && warning}
     </Sheet>
   );
 }
