@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, Screen } from '@/components/core';
+import { spacing } from '@/constants';
 import { useBoardOrders } from '@/hooks/useBoard';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -21,7 +23,13 @@ function BoardContent(): ReactElement {
       </>
     );
   }
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />;
+  if (error) {
+    return (
+      <View style={styles.error}>
+        <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
+      </View>
+    );
+  }
   return <BoardSkeleton />;
 }
 
@@ -39,3 +47,5 @@ export function BoardScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ error: { flex: 1, paddingHorizontal: spacing.screen } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Order, postOrderAction } from '@/apis/orders';
 import { Button, ColourSwatch, Icon, NumberPlate, Text } from '@/components/core';
-import { sizes, spacing, type TextVariant } from '@/constants';
+import { sizes, spacing } from '@/constants';
 import { useLabels } from '@/hooks/useLabels';
 import { useOrderMutation } from '@/hooks/useOrderActions';
 import { needsAgeCheck } from './boardRules';
@@ -20,25 +20,24 @@ import { useBoardLayout } from './useBoardLayout';
 /** Heading type would spread a longer text over the whole card. */
 const MAX_HEADING_LENGTH = 24;
 
-function getDetailVariant(text: string): TextVariant {
-  return text.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading';
-}
-
 function WaitingVehicle({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('board');
   const { getVehicleLabel } = useLabels();
   const { plateSize } = useBoardLayout();
   const { vehicleSnapshot: vehicle, parkingNote } = order;
+  const vehicleLabel = vehicle ? getVehicleLabel(vehicle) : '';
+  const hasLongText = Math.max(vehicleLabel.length, parkingNote?.length ?? 0) > MAX_HEADING_LENGTH;
+  const variant = hasLongText ? 'bodyStrong' : 'heading';
 
   return (
     <View style={styles.vehicle}>
       {vehicle && <NumberPlate plate={vehicle.plate} size={plateSize} />}
-      <View style={styles.details}>
+      <View style={hasLongText ? styles.longDetails : styles.details}>
         {vehicle && (
           <View style={styles.detail}>
             <ColourSwatch colour={vehicle.colour} size={sizes.iconLarge} />
-            <Text variant={getDetailVariant(getVehicleLabel(vehicle))} style={styles.detailText}>
-              {getVehicleLabel(vehicle)}
+            <Text variant={variant} style={styles.detailText}>
+              {vehicleLabel}
             </Text>
           </View>
         )}
@@ -46,7 +45,7 @@ function WaitingVehicle({ order }: { order: Order }): ReactElement {
           <View style={styles.detail}>
             <Icon name="local-parking" size={sizes.iconLarge} color="gold" />
             <Text
-              variant={getDetailVariant(parkingNote)}
+              variant={variant}
               accessibilityLabel={t('outside.parkingNote', { note: parkingNote })}
               style={styles.detailText}
             >
@@ -118,6 +117,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
   },
+  longDetails: { alignSelf: 'stretch', gap: spacing.sm },
   detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   detailText: { flexShrink: 1 },
   handoverButton: { flexGrow: 1 },

@@ -40,5 +40,5 @@ export function ReadyContent({ order, actions }: OrderCardProps): ReactElement {
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   actions: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
-  closeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  closeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -107,5 +107,11 @@ const styles = StyleSheet.create({
   },
   unavailableTile: { opacity: opacities.disabled },
   text: { flex: 1, gap: spacing.xxs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
 });

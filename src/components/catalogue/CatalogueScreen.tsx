@@ -91,7 +91,7 @@ export function CatalogueScreen(): ReactElement {
   );
 
   return (
-    <Screen scroll={Boolean(catalogue) && !hasItems} header={header}>
+    <Screen scroll={catalogue ? !hasItems : Boolean(error)} header={header}>
       {hasItems && isOffline && (
         <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} style={styles.inset} />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/apis/orders';
-import { Card, Text } from '@/components/core';
+import { Card, Text, useIsScreenNarrow } from '@/components/core';
 import { OrderStatusBadge } from '@/components/orders/OrderStatusBadge';
 import { radii, spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -19,6 +19,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation('sales');
   const { formatDateTime, formatMoney } = useFormatters();
+  const isScreenNarrow = useIsScreenNarrow();
 
   return (
     <Card onPress={() => onPress(order)} style={styles.card}>
@@ -30,7 +31,7 @@ export const HistoryRow = memo(function HistoryRow({
           {formatMoney(order.totalCents)}
         </Text>
       </View>
-      <View style={styles.row}>
+      <View style={isScreenNarrow ? styles.column : styles.row}>
         <Text variant="caption" color="muted">
           {order.number} · {formatDateTime(order.submittedAt, order.shop.timeZone)}
         </Text>
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  column: { gap: spacing.xs },
   name: { flex: 1, marginRight: spacing.sm },
 });

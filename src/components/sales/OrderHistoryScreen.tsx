@@ -93,7 +93,9 @@ export function OrderHistoryScreen(): ReactElement {
         {!orders && !error && <RowSkeletons count={6} />}
       </View>
       {!orders && error && (
-        <ErrorState message={getErrorMessage(error)} onRetry={() => history.refetch()} />
+        <View style={styles.error}>
+          <ErrorState message={getErrorMessage(error)} onRetry={() => history.refetch()} />
+        </View>
       )}
       {orders && (
         <List
@@ -121,5 +123,6 @@ export function OrderHistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  error: { flex: 1, paddingHorizontal: spacing.screen },
   skeletonRow: { height: ROW_HEIGHT, borderRadius: radii.banner },
 });

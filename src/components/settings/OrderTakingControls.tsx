@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shop, ShopChanges } from '@/apis/shops';
-import { Button, Row, RowGroup, SwitchRow, Text } from '@/components/core';
+import { Button, Row, RowGroup, SwitchRow, Text, useIsScreenNarrow } from '@/components/core';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUpdateShop } from '@/hooks/useShopUpdates';
@@ -21,6 +21,7 @@ export function OrderTakingControls({ shop, onChanged }: OrderTakingControlsProp
   const { t } = useTranslation('settings');
   const { formatTime } = useFormatters();
   const { mutate, isPending, variables } = useUpdateShop(shop.id);
+  const isScreenNarrow = useIsScreenNarrow();
   const pausedUntil = shop.closedReason === 'paused' ? shop.pausedUntil : null;
   const offHelp = shop.pauseReason === 'expired_orders' ? 'pausedItself' : 'offHelp';
 
@@ -41,7 +42,7 @@ export function OrderTakingControls({ shop, onChanged }: OrderTakingControlsProp
       />
       {pausedUntil && (
         <Row
-          icon="pause"
+          icon={isScreenNarrow ? undefined : 'pause'}
           tone="gold"
           label={t('orderTaking.pausedUntil', { time: formatTime(pausedUntil, shop.timeZone) })}
           trailing={

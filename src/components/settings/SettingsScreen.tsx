@@ -13,6 +13,7 @@ import {
   Screen,
   SkeletonGroup,
   SkeletonRows,
+  useIsTextLarge,
 } from '@/components/core';
 import { useIsOffline } from '@/hooks/useIsOnline';
 import { useShop } from '@/hooks/useShops';
@@ -93,11 +94,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { data: shop, dataUpdatedAt, error, refetch } = useShop(useStaffShopId());
   const isOffline = useIsOffline(error);
+  const subtitle = useIsTextLarge() ? undefined : shop?.name;
   const badge = shop && <OrderTakingBadge shop={shop} />;
 
   return (
     <Screen
-      header={<Header title={t('title')} subtitle={shop?.name} trailing={badge} />}
+      header={<Header title={t('title')} subtitle={subtitle} trailing={badge} />}
       onRefresh={refetch}
     >
       {shop && isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} />}

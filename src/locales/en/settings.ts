@@ -39,7 +39,7 @@ export const settings = {
   },
   hours: {
     title: 'Opening hours',
-    subtitle: 'Tap a day to change it',
+    subtitle: 'Tap a day to edit',
     dayCount_one: '{{count}} day a week',
     dayCount_other: '{{count}} days a week',
     presetsTitle: 'Start from a usual week',

@@ -12,7 +12,7 @@ export const catalogueImport: typeof english = {
     repeat: 'Réimportez quand vos prix changent',
     repeatHint: 'Les articles sont mis à jour, sans doublon ni suppression.',
     choose: 'Choisir un fichier',
-    limits: 'CSV ou Excel (.xlsx), jusqu’à 10\u00A0Mo et 20\u00A0000 lignes',
+    limits: 'CSV ou Excel (.xlsx), jusqu’à 10\u00A0Mo et 20\u00A0000\u00A0lignes',
     failed: 'Ce fichier n’a pas pu être lu',
     malformedRow:
       'Un guillemet est mal placé à la ligne {{rowNumber}}. Corrigez-le, ou enregistrez le fichier au format Excel.',

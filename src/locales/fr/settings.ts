@@ -70,7 +70,7 @@ export const settings: typeof english = {
     },
     everyDay: 'Tous les jours',
     done: 'Valider',
-    invalidTime: 'Saisissez des heures comme 7:30 ou 1900.',
+    invalidTime: 'Heure incorrecte. Tapez 730 pour 7\u00A0h\u00A030.',
     overlap: 'Ces plages horaires se chevauchent.',
   },
   closures: {
