@@ -97,6 +97,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
   },
   text: { flex: 1 },
-  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -spacing.sm },
+  stackedAction: {
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    paddingHorizontal: 0,
+    marginBottom: -spacing.sm,
+  },
   action: { maxWidth: '40%', paddingHorizontal: spacing.sm, marginRight: -spacing.sm },
 });
