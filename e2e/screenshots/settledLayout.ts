@@ -8,12 +8,18 @@ const TOLERANCE_PIXELS = 0.1;
 const TIMEOUT_MS = 20_000;
 
 /**
- * Waits until no element moves or changes size. It compares centres and layout sizes, which the
- * looping animations (a skeleton's fade, a spinner's rotation, a ring's scale) leave unchanged.
+ * Waits until the visible images have loaded and no element moves or changes size. It compares
+ * centres and layout sizes, which the looping animations (a skeleton's fade, a spinner's rotation,
+ * a ring's scale) leave unchanged.
  */
 export async function waitForSettledLayout(page: Page): Promise<void> {
   await page.evaluate(
     async ({ minStillTimeMs, minStillFrameCount, tolerancePixels, timeoutMs }) => {
+      // An image outside the viewport loads only once it is scrolled to.
+      const isLoading = (image: HTMLImageElement): boolean => {
+        const { top, bottom, left, right } = image.getBoundingClientRect();
+        return !image.complete && bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
+      };
       const startTime = performance.now();
       let lastChangeTime = startTime;
       let stillFrameCount = 0;
@@ -32,6 +38,7 @@ export async function waitForSettledLayout(page: Page): Promise<void> {
           return [x + width / 2, y + height / 2, element.offsetWidth, element.offsetHeight];
         });
         const isStill =
+          ![...document.images].some(isLoading) &&
           layout.length === lastLayout.length &&
           lastLayout.every(
             (value, index) => Math.abs(value - (layout[index] ?? 0)) < tolerancePixels,
