@@ -27,7 +27,7 @@ const NAMES_BY_TINT = {
     check-mark-button shopping-bags world-map`,
   blue: `fish oyster glass-of-milk droplet salt cooked-rice bowl-with-spoon jar cup-with-straw
     baby-bottle soap toothbrush roll-of-paper thermometer adhesive-bandage books newspaper
-    hammer-and-wrench nut-and-bolt paintbrush shopping-cart convenience-store automobile
+    hammer-and-wrench nut-and-bolt paintbrush shopping-cart automobile
     oncoming-automobile magnifying-glass-tilted-left satellite-antenna bar-chart receipt envelope
     credit-card euro-banknote handshake calendar page-facing-up compass`,
   purple: `shortcake birthday-cake cupcake doughnut ice-cream candy grapes blueberries eggplant

@@ -19,5 +19,5 @@ test('uses the trade when neither name has a keyword', () => {
 });
 
 test('uses a shop front for an unknown trade', () => {
-  expect(getItemIllustration('Spécialité', 'Divers', 'constructor')).toBe('convenience-store');
+  expect(getItemIllustration('Spécialité', 'Divers', 'constructor')).toBe('shopping-bags');
 });
