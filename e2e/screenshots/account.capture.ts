@@ -8,6 +8,7 @@ import {
   placeOrder,
   signInSeededAccount,
 } from '../support/api';
+import { closeSheet } from './controls';
 import { test } from './fixtures';
 import { failRequests, goOffline, holdRequests } from './network';
 import { suspendShop } from './operatorData';
@@ -41,12 +42,12 @@ test('account: profile', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('account:signOut.title'))).toBeVisible();
   await capture(page, 'sign-out-sheet');
 
-  await clickButton(page, t('core:cancel'));
+  await closeSheet(page);
   await page.getByRole('button', { name: t('account:language.title') }).click();
   await expect(page.getByText(t('account:language.subtitle'))).toBeVisible();
   await capture(page, 'language-sheet');
 
-  await clickButton(page, t('core:close'));
+  await closeSheet(page);
   await clickButton(page, t('account:details.title'));
   await expect(page.getByText(t('account:details.email'))).toBeVisible();
   await capture(page, 'account-details');

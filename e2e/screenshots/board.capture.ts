@@ -3,16 +3,9 @@ import type { Shop } from '@/apis/shops';
 
 import { clickButton } from '../support/accountForms';
 import { type Account, callApi, createCustomer, signInSeededAccount } from '../support/api';
-import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { closeSheet, findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import {
-  closeSheet,
-  createEmptyShop,
-  type LineDraft,
-  orderItems,
-  suspendShop,
-  updateShop,
-} from './merchant';
+import { createEmptyShop, type LineDraft, orderItems, suspendShop, updateShop } from './merchant';
 import { answerRequests, editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const TABLET_VIEWPORT = { width: 1180, height: 820 };

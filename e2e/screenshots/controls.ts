@@ -23,3 +23,10 @@ export async function scrollBy(page: Page, distancePixels: number): Promise<void
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, distancePixels);
 }
+
+/** Also waits for the sheet to go: the browser then restores the focus, which can scroll the page. */
+export async function closeSheet(page: Page): Promise<void> {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: /^(Close|Fermer)$/ }).click();
+  await sheet.waitFor({ state: 'hidden' });
+}

@@ -83,9 +83,3 @@ export async function choosePhoto(page: Page, buttonName: string): Promise<void>
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
-
-export async function closeSheet(page: Page): Promise<void> {
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', { name: /^(Close|Fermer)$/ }).click();
-  await sheet.waitFor({ state: 'hidden' });
-}

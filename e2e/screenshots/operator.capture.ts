@@ -12,7 +12,7 @@ import {
   placeOrder,
   signInSeededAccount,
 } from '../support/api';
-import { scrollBy } from './controls';
+import { closeSheet, scrollBy } from './controls';
 import { test } from './fixtures';
 import { answerRequests, editResponses, failRequests, goOffline, holdRequests } from './network';
 import {
@@ -119,7 +119,7 @@ test('operator: new shop', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('admin:invitations.help'))).toBeVisible();
   await capture(page, 'invitation-sheet');
 
-  await clickButton(page, t('core:close'));
+  await closeSheet(page);
   await clickButton(page, t('admin:suspension.suspend'));
   await fillFields(page, { [t('admin:suspension.reason')]: 'Fermeture pour travaux' });
   await capture(page, 'suspension-sheet');
@@ -171,7 +171,7 @@ test('operator: partner', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('admin:staff.removeHelp'))).toBeVisible();
   await capture(page, 'staff-removal-sheet');
 
-  await clickButton(page, t('core:cancel'));
+  await closeSheet(page);
   await clickButton(page, t('admin:form.editTitle'));
   await expect(page.getByText(t('admin:form.name'))).toBeVisible();
   await capture(page, 'shop-form-edit');

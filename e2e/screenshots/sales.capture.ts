@@ -2,9 +2,9 @@ import type { Sales } from '@/apis/sales';
 
 import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
-import { findControl, scrollBy, waitForText } from './controls';
+import { closeSheet, findControl, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import { closeSheet, createEmptyShop, suspendShop } from './merchant';
+import { createEmptyShop, suspendShop } from './merchant';
 import { editResponses, failRequests, goOffline, holdRequests } from './network';
 
 const SALES_PATH = /\/sales(\/orders)?$/;

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { clickButton } from '../support/accountForms';
 import { signInSeededAccount } from '../support/api';
-import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { closeSheet, findControl, pressButton, scrollBy, waitForText } from './controls';
 import { test } from './fixtures';
-import { choosePhoto, closeSheet, createEmptyShop, suspendShop } from './merchant';
+import { choosePhoto, createEmptyShop, suspendShop } from './merchant';
 import { failRequests, goOffline, holdRequests } from './network';
 
 const SHOP_PATH = /^\/shops\/[^/]+$/;

@@ -6,7 +6,7 @@ import type { Shop } from '@/apis/shops';
 import type { Schemas } from '@/apis/types';
 
 import { callApi, createCustomer } from '../support/api';
-import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { closeSheet, findControl, pressButton, scrollBy, waitForText } from './controls';
 import {
   BAKERY_NAME,
   loadSeededBakery,
@@ -16,8 +16,14 @@ import {
 } from './customer';
 import { test } from './fixtures';
 import { editResponses, failRequests, goOffline, holdRequests } from './network';
+import {
+  closeShop,
+  enlargeCatalogue,
+  enlargeShopList,
+  removeCreatedShops,
+  setItemPhotos,
+} from './shoppingData';
 
-const ROW_COUNT = 1000;
 const SHOPS_PATH = /^\/shops$/;
 const SHOP_PATH = /^\/shops\/[^/]+$/;
 const CATALOGUE_PATH = /\/catalogue$/;
@@ -25,55 +31,6 @@ const CATALOGUE_PATH = /\/catalogue$/;
 async function openShop(page: Page, name: string): Promise<void> {
   await page.getByRole('searchbox').first().fill(name);
   await pressButton(page, `${name},`);
-}
-
-function closeShop(shop: Shop): Shop {
-  return {
-    ...shop,
-    isOpen: false,
-    closedReason: 'outside_hours',
-    nextChangeAt: new Date(new Date().setUTCHours(24 + 8, 0, 0, 0)).toISOString(),
-    closures: [{ startDate: '2099-08-03', endDate: '2099-08-23' }],
-  };
-}
-
-/** The shops that other captures create share one address, and their pins cover the bakery's. */
-function removeCreatedShops({ items }: Schemas['ShopListResponse']): Schemas['ShopListResponse'] {
-  return { items: items.filter(({ address }) => !address.startsWith('8 rue de Lappe')) };
-}
-
-function enlargeShopList({ items }: Schemas['ShopListResponse']): Schemas['ShopListResponse'] {
-  const copies = Array.from({ length: ROW_COUNT }, (_, index) => ({
-    ...items[index % items.length]!,
-    id: `copy-${index}`,
-    name: `Commerce ${index + 1}`,
-  }));
-  const bakery = items.find(({ name }) => name === BAKERY_NAME)!;
-  return { items: [{ ...bakery, name: LONG_SHOP_NAME }, ...copies] };
-}
-
-function enlargeCatalogue(catalogue: Catalogue): Catalogue {
-  const category = catalogue.categories[0]!;
-  const item = category.items[0]!;
-  const copies = Array.from({ length: ROW_COUNT }, (_, index) => ({
-    ...category.items[index % category.items.length]!,
-    id: `copy-${index}`,
-  }));
-  const items = [
-    { ...item, name: LONG_ITEM_NAME, priceCents: 99_999, ageRestricted: true },
-    ...copies,
-  ];
-  return { ...catalogue, categories: [{ ...category, items }] };
-}
-
-function setItemPhotos(catalogue: Catalogue, photoUrl: string): Catalogue {
-  const categories = catalogue.categories.map((category) => ({
-    ...category,
-    items: category.items.map((item) =>
-      item.name.startsWith('Pain') ? { ...item, photoUrl } : item,
-    ),
-  }));
-  return { ...catalogue, categories };
 }
 
 /** The server places the next order, and the app gets no answer. Resolves with that order. */
@@ -183,7 +140,7 @@ test('shop detail', async ({ openApp, capture, t }) => {
   await pressButton(page, 'Quiche lorraine,');
   await capture(page, 'item-sheet');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await pressButton(page, t('shops:searchItems'));
   await findControl(page, 'searchbox', t('shops:searchItems')).fill('chocolat');
   await capture(page, 'shop-detail-search');
@@ -201,7 +158,7 @@ test('shop detail', async ({ openApp, capture, t }) => {
   await page.getByText(t('shops:seeHours')).click();
   await capture(page, 'shop-hours-sheet');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await pressButton(page, t('shops:item.add', { name: 'Comté 18 mois' }));
   await waitForText(page, t('cart:replace.title'));
   await capture(page, 'replace-cart-sheet');
@@ -217,7 +174,7 @@ test('shop detail', async ({ openApp, capture, t }) => {
   await pressButton(page, 'Morgon 2024,');
   await capture(page, 'item-sheet-adults-only');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   const goOnline = await goOffline(page);
   await waitForText(page, t('core:offline'));
   await capture(page, 'shop-detail-offline');
@@ -266,11 +223,11 @@ test('cart', async ({ openApp, capture, t }) => {
   await pressButton(page, t('cart:pickup.asSoonAsPossible'));
   await capture(page, 'cart-pickup-time-sheet');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await pressButton(page, t('cart:vehicle.changeLabel', { plate: 'AB-123-CD' }));
   await capture(page, 'cart-vehicle-sheet');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   const { id, priceCents } = getItem('Baguette tradition');
   await callApi(`PATCH /items/${id}`, { account: merchant, body: { priceCents: priceCents + 10 } });
   await pressButton(page, t('cart:placeOrder'));
@@ -314,7 +271,7 @@ test('shop with photos', async ({ openApp, capture, t }) => {
   await pressButton(page, 'Ficelle au sésame,');
   await capture(page, 'item-sheet-sold-out');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await pressButton(page, 'Pain de campagne,');
   await capture(page, 'item-sheet-photo');
 

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Order, OrderPage } from '@/apis/orders';
 
 import { callApi, createCustomer } from '../support/api';
-import { findControl, pressButton, scrollBy, waitForText } from './controls';
+import { closeSheet, findControl, pressButton, scrollBy, waitForText } from './controls';
 import { loadSeededBakery, LONG_ITEM_NAME, LONG_SHOP_NAME, servePhoto } from './customer';
 import { test } from './fixtures';
 import { editResponses, failRequests, goOffline, holdRequests } from './network';
@@ -90,7 +90,7 @@ test('tracking to the handover', async ({ openApp, capture, t }) => {
   await pressButton(page, t('tracking:parkingNote.editLabel'));
   await capture(page, 'tracking-parking-note-sheet');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await advanceClock(121);
   await waitForText(page, t('tracking:waiting.remindedStaff'));
   await capture(page, 'tracking-waiting-overdue');
@@ -216,7 +216,7 @@ test('orders before they load', async ({ openApp, capture, t }) => {
   await pressButton(page, t('tracking:arrival.open'));
   await capture(page, 'tracking-arrival-sheet-no-vehicle');
 
-  await pressButton(page, t('core:close'));
+  await closeSheet(page);
   await goOffline(page);
   await waitForText(page, t('core:offline'));
   await capture(page, 'tracking-offline');
