@@ -94,7 +94,7 @@ test('corrects the parking note', async () => {
 
   await pressButton('Edit the parking note');
   await userEvent.type(await screen.findByLabelText('Parking note (optional)'), '2');
-  await pressButton('Update the shop');
+  await pressButton('Send to the shop');
   await waitForSheetToClose('Where are you parked?');
 
   expect(await screen.findByText('spot 42')).toBeOnTheScreen();

@@ -141,7 +141,7 @@ export const tracking = {
     addLabel: 'Add a parking note',
     editLabel: 'Edit the parking note',
     title: 'Where are you parked?',
-    save: 'Update the shop',
+    save: 'Send to the shop',
     saved: 'The shop has your new note',
   },
   waiting: {
