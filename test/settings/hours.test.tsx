@@ -68,6 +68,15 @@ test('refuses an invalid time', async () => {
   expect(screen.getByText('Enter times such as 7:30 or 1900.')).toBeOnTheScreen();
 });
 
+test('marks only the time that is invalid', async () => {
+  await openTuesday();
+
+  fireEvent.changeText(await screen.findByLabelText('Closes'), '2575');
+  await pressButton('Done');
+
+  expect(screen.getByHintText('Enter times such as 7:30 or 1900.')).toHaveDisplayValue('2575');
+});
+
 test('refuses overlapping time slots', async () => {
   await openTuesday();
 

@@ -26,6 +26,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hideLabel?: boolean;
   icon?: IconName;
   error?: string;
+  /** Marks the field without showing `error`, for fields that share one message. */
+  hideError?: boolean;
   hint?: string;
   /** A unit as text, or a control. */
   trailing?: ReactNode;
@@ -38,6 +40,7 @@ export function TextField({
   hideLabel = false,
   icon,
   error,
+  hideError = false,
   hint,
   placeholder,
   trailing,
@@ -120,7 +123,7 @@ export function TextField({
           trailing
         )}
       </View>
-      {error ? <FieldError message={error} /> : null}
+      {error && !hideError ? <FieldError message={error} /> : null}
       {shownHint && !error ? (
         <Text variant="small" color="muted">
           {shownHint}

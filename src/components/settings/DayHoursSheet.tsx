@@ -108,6 +108,7 @@ export function DayHoursSheet({ draft, onChange, onApply }: DayHoursSheetProps):
           {draft.ranges.length > 0 && (
             <TimeRangesEditor
               ranges={draft.ranges}
+              isValidated={problem !== null}
               onChange={(ranges) => changeDraft({ ranges })}
             />
           )}

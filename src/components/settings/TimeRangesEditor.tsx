@@ -18,14 +18,18 @@ import {
 interface TimeFieldProps {
   label: string;
   value: string;
+  isValidated: boolean;
   onChange: (text: string) => void;
 }
 
-function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
+function TimeField({ label, value, isValidated, onChange }: TimeFieldProps): ReactElement {
+  const { t } = useTranslation('settings');
   return (
     <TextField
       label={label}
       value={value}
+      error={isValidated && !parseTime(value) ? t('hours.invalidTime') : undefined}
+      hideError
       placeholder="--:--"
       keyboardType="number-pad"
       maxLength={'HH:MM'.length}
@@ -40,10 +44,16 @@ function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
 interface TimeRangesEditorProps {
   /** As typed, so a time may be incomplete. */
   ranges: TimeRange[];
+  /** Marks the times that cannot be read. */
+  isValidated: boolean;
   onChange: (ranges: TimeRange[]) => void;
 }
 
-export function TimeRangesEditor({ ranges, onChange }: TimeRangesEditorProps): ReactElement {
+export function TimeRangesEditor({
+  ranges,
+  isValidated,
+  onChange,
+}: TimeRangesEditorProps): ReactElement {
   const { t } = useTranslation('settings');
   const parsedRanges = parseRanges(ranges) ?? [];
   const onlyRange = parsedRanges.length === 1 ? parsedRanges[0] : undefined;
@@ -62,11 +72,13 @@ export function TimeRangesEditor({ ranges, onChange }: TimeRangesEditorProps): R
           <TimeField
             label={index === 0 ? t('hours.opens') : t('hours.reopens')}
             value={range.open}
+            isValidated={isValidated}
             onChange={(open) => updateRange(index, { open })}
           />
           <TimeField
             label={t('hours.closes')}
             value={range.close}
+            isValidated={isValidated}
             onChange={(close) => updateRange(index, { close })}
           />
           {ranges.length > 1 && (
