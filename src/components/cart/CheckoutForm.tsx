@@ -16,7 +16,6 @@ import {
   Screen,
   SkeletonCards,
   SwitchRow,
-  useIsTextLarge,
   waitForSheetToClose,
 } from '@/components/core';
 import { useCheckout } from '@/hooks/useCheckout';
@@ -98,9 +97,6 @@ export function CheckoutForm({
     isApiError(placement.error, 'payment_declined', 'payment_timeout');
   const closedShop = shop?.isOpen === false && !isShopGone ? shop : null;
 
-  // With large text, the caption would leave too little room above the footer.
-  const isTextLarge = useIsTextLarge();
-
   async function confirmChanges(): Promise<void> {
     placement.reset();
     dismissCartChanges();
@@ -109,7 +105,7 @@ export function CheckoutForm({
   }
 
   const footer = (
-    <Footer caption={isTextLarge ? undefined : t('placeOrderCaption')}>
+    <Footer caption={t('placeOrderCaption')}>
       {isShopGone && <Banner tone="danger" icon="block" title={t('shops:notFound.title')} />}
       {closedShop ? (
         <ClosedShopBanner shop={closedShop} />
