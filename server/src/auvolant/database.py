@@ -8,7 +8,8 @@ from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-POOL_TIMEOUT_SECONDS = 8
+# Long enough for one worker to work through a burst of 500 placements.
+POOL_TIMEOUT_SECONDS = 20
 CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT_MILLISECONDS = 5000
 

@@ -1,6 +1,7 @@
 """The list of active shops, which each worker keeps until a shop or its availability changes."""
 
 import asyncio
+import time
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -42,10 +43,10 @@ class _Listing:
 def _build_listing(rows: Sequence[Row[Shop, int]], current_time: datetime) -> _Listing:
     items = [build_shop_response(shop, current_time) for shop, _ in rows]
     change_times = [
-        time
+        change_time
         for item in items
-        for time in (item.next_change_at, item.paused_until)
-        if time and time > current_time
+        for change_time in (item.next_change_at, item.paused_until)
+        if change_time and change_time > current_time
     ]
     return _Listing(
         body=encode_body(ShopListResponse(items=items).model_dump_json().encode()),
@@ -58,16 +59,26 @@ def _build_listing(rows: Sequence[Row[Shop, int]], current_time: datetime) -> _L
 class ShopListCache:
     def __init__(self) -> None:
         self._listing: _Listing | None = None
-        # Simultaneous requests wait for one rebuild instead of each making their own.
-        self._rebuild_lock = asyncio.Lock()
+        self._check_start_time = 0.0
+        # A burst takes one connection, and leaves the rest of the pool to other requests.
+        self._check_lock = asyncio.Lock()
 
     async def get_body(self, context: ServerContext) -> EncodedBody:
+        request_time = time.monotonic()
+        async with self._check_lock:
+            # A check that started after this request has seen every change that preceded it.
+            if self._listing is None or self._check_start_time <= request_time:
+                start_time = time.monotonic()
+                self._listing = await self._load_current_listing(context)
+                self._check_start_time = start_time
+            return self._listing.body
+
+    async def _load_current_listing(self, context: ServerContext) -> _Listing:
         async with context.database.read_engine.connect() as connection:
             checksum = (await connection.execute(_CHECKSUM_QUERY)).scalar_one()
-        async with self._rebuild_lock:
-            current_time = context.get_current_time()
-            if self._listing is None or not self._listing.is_current(checksum, current_time):
-                async with context.database.create_read_session() as session:
-                    rows = (await session.execute(_SHOPS_QUERY)).all()
-                self._listing = await asyncio.to_thread(_build_listing, rows, current_time)
-            return self._listing.body
+        current_time = context.get_current_time()
+        if self._listing and self._listing.is_current(checksum, current_time):
+            return self._listing
+        async with context.database.create_read_session() as session:
+            rows = (await session.execute(_SHOPS_QUERY)).all()
+        return await asyncio.to_thread(_build_listing, rows, current_time)
